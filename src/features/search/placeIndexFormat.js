@@ -1,0 +1,62 @@
+import { normalizeName } from "../../geo/normalizeName";
+
+/*
+ * The place index is a set of strings, so loading it builds nothing. `records` has one line per place:
+ *
+ *   A Coruña|municipality|15030
+ *
+ * Every other string is a key table. It has one line per place, in ranking order, with the place's search keys and
+ * the offset of its record:
+ *
+ *   |ACoruna|Coruna|482
+ */
+export const PLACE_INDEX_PART = "placeIndex";
+export const FIELD_SEPARATOR = "|";
+export const LINE_SEPARATOR = "\n";
+
+const NUMBER_MARKER = "#";
+
+/** Returns the normalized words of text. */
+export function splitWords(text) {
+  return normalizeName(text).split(" ").filter(Boolean);
+}
+
+/**
+ * Joins normalized words into a search key: ["poligono", "3"] gives "Poligono#3". A capital or NUMBER_MARKER occurs
+ * only at the start of a word, so a substring match between two keys is always a match of a word prefix.
+ */
+export function encodeSearchKey(words) {
+  return words
+    .map((word) => (/^\d/.test(word) ? NUMBER_MARKER + word : word[0].toUpperCase() + word.slice(1)))
+    .join("");
+}
+
+/** Returns the place whose line starts at recordOffset in records. */
+export function decodePlace(records, recordOffset) {
+  const line = records.slice(recordOffset, records.indexOf(LINE_SEPARATOR, recordOffset));
+  const [label, placeType, municipalityCode] = line.split(FIELD_SEPARATOR);
+  return { label, kind: getPlaceKind(placeType), placeType, municipalityCode };
+}
+
+function getPlaceKind(placeType) {
+  if (placeType === "postcode") return "postcode";
+  return placeType === "municipality" || placeType === "territory" ? "municipality" : "entity";
+}
+
+/**
+ * Adds to recordOffsets (a Set) the places in keyTable whose line contains substring and matches the optional
+ * linePattern, in table order, until the set has maximumCount members.
+ */
+export function collectRecordOffsets({ keyTable, substring, linePattern, maximumCount }, recordOffsets) {
+  let lineEnd = 0;
+  while (recordOffsets.size < maximumCount) {
+    const matchIndex = keyTable.indexOf(substring, lineEnd);
+    if (matchIndex === -1) return;
+
+    lineEnd = keyTable.indexOf(LINE_SEPARATOR, matchIndex);
+    const line = keyTable.slice(keyTable.lastIndexOf(LINE_SEPARATOR, matchIndex) + 1, lineEnd);
+    if (!linePattern || linePattern.test(line)) {
+      recordOffsets.add(Number(line.slice(line.lastIndexOf(FIELD_SEPARATOR) + 1)));
+    }
+  }
+}
