@@ -1,0 +1,73 @@
+// Development data for what es-atlas lacks. Populations, altitudes and positions are approximate.
+
+/** Units that es-atlas omits. point is [longitude, latitude]. */
+export const MISSING_UNITS = [
+  { code: "48916", name: "Usansolo", point: [-2.8175, 43.2185] },
+  { code: "54001", name: "Isla del Perejil", point: [-5.419, 35.914] },
+  { code: "54002", name: "Peñón de Vélez de la Gomera", point: [-4.3, 35.172] },
+  { code: "54003", name: "Islas Chafarinas", point: [-2.44, 35.18] },
+  { code: "54004", name: "Islas Alhucemas", point: [-3.903, 35.215] },
+  { code: "54005", name: "Peñón de Alhucemas", point: [-3.889, 35.213] },
+  { code: "54007", name: "Isla de los Faisanes", point: [-1.765, 43.343] },
+];
+
+export const ISLANDS = [
+  { name: "Formentera", provinceCode: "07", latitude: 38.7, longitude: 1.45 },
+  { name: "Ibiza", provinceCode: "07", latitude: 38.98, longitude: 1.4 },
+  { name: "Mallorca", provinceCode: "07", latitude: 39.6, longitude: 3 },
+  { name: "Menorca", provinceCode: "07", latitude: 39.95, longitude: 4.1 },
+  { name: "Fuerteventura", provinceCode: "35", latitude: 28.45, longitude: -14 },
+  { name: "Gran Canaria", provinceCode: "35", latitude: 27.95, longitude: -15.6 },
+  { name: "Lanzarote", provinceCode: "35", latitude: 29.05, longitude: -13.6 },
+  { name: "El Hierro", provinceCode: "38", latitude: 27.75, longitude: -18 },
+  { name: "La Gomera", provinceCode: "38", latitude: 28.1, longitude: -17.25 },
+  { name: "La Palma", provinceCode: "38", latitude: 28.7, longitude: -17.85 },
+  { name: "Tenerife", provinceCode: "38", latitude: 28.3, longitude: -16.55 },
+];
+
+/** By municipality code. entities maps a village or hamlet to its population. */
+export const MUNICIPALITY_FACTS = {
+  "01059": { population: 255000, altitude: 525, postcodes: ["01001"], entities: { Armentia: 250 } },
+  "03014": { population: 350000, altitude: 10, postcodes: ["03001", "03138"], entities: { Tabarca: 50 } },
+  "04066": { population: 33000, altitude: 350, entities: { "San José": 1000, "Las Negras": 350, Rodalquilar: 180 } },
+  "05019": { population: 58000, altitude: 1130, postcodes: ["05001"] },
+  "07040": { population: 430000, altitude: 15, postcodes: ["07001"], alternativeNames: ["Palma de Mallorca"] },
+  "08019": { population: 1700000, altitude: 10, postcodes: ["08001", "08002", "08003"] },
+  "08101": { population: 280000, altitude: 10, postcodes: ["08901"] },
+  12089: { population: 8500, altitude: 45, postcodes: ["12598"] },
+  15030: { population: 250000, altitude: 20, postcodes: ["15001"], alternativeNames: ["La Coruña"] },
+  15078: { population: 99000, altitude: 260, postcodes: ["15701"], entities: { Lavacolla: 200 } },
+  16078: { population: 54000, altitude: 950, postcodes: ["16001"] },
+  17032: { population: 2900, altitude: 20, postcodes: ["17488"], entities: { Portlligat: 30 } },
+  17079: { population: 105000, altitude: 70, postcodes: ["17001"], alternativeNames: ["Gerona"] },
+  18087: { population: 230000, altitude: 680, postcodes: ["18001"] },
+  20069: { population: 189000, altitude: 5, postcodes: ["20001"], entities: { Igeldo: 1100 } },
+  22907: { population: 2300, altitude: 590, postcodes: ["22330"], entities: { Guaso: 100 } },
+  24008: { population: 10000, altitude: 870, entities: { "Castrillo de los Polvazares": 100 } },
+  28016: { population: 110, altitude: 995, postcodes: ["28189"] },
+  28079: { population: 3400000, altitude: 650, postcodes: ["28001", "28012", "28013", "28014"] },
+  28107: {
+    population: 600,
+    altitude: 710,
+    postcodes: ["28189"],
+    entities: { "Patones de Abajo": 570, "Patones de Arriba": 30 },
+  },
+  28151: { population: 5000, altitude: 740, postcodes: ["28180"] },
+  28153: { population: 1100, altitude: 710, postcodes: ["28189"] },
+  29067: { population: 590000, altitude: 10, postcodes: ["29001"] },
+  29084: { population: 33000, altitude: 720, postcodes: ["29400"] },
+  33008: { population: 1900, altitude: 200, postcodes: ["33554"], entities: { Bulnes: 25, Sotres: 110, Tielve: 60 } },
+  33012: { population: 6300, altitude: 70, postcodes: ["33550"], entities: { Covadonga: 55 } },
+  35016: { population: 380000, altitude: 10, postcodes: ["35001"] },
+  35024: { population: 23000, altitude: 300, entities: { "Caleta de Famara": 900, "Caleta del Sebo": 720 } },
+  38010: { population: 4700, altitude: 110, entities: { Masca: 90 } },
+  39075: { population: 173000, altitude: 15, postcodes: ["39001"] },
+  39076: { population: 4200, altitude: 80, postcodes: ["39330"], entities: { Ubiarco: 230, Viveda: 1200 } },
+  39080: { population: 4000, altitude: 15, postcodes: ["39540"], entities: { Santillán: 80, "La Acebosa": 200 } },
+  41091: { population: 685000, altitude: 10, postcodes: ["41001", "41004"] },
+  44009: { population: 1000, altitude: 1170, postcodes: ["44100"] },
+  45168: { population: 86000, altitude: 530, postcodes: ["45001"], entities: { Azucaica: 3400 } },
+  46250: { population: 820000, altitude: 15, postcodes: ["46001"], entities: { "El Palmar": 770, "El Saler": 1800 } },
+  48020: { population: 348000, altitude: 20, postcodes: ["48001"], alternativeNames: ["Bilbo"] },
+  50297: { population: 690000, altitude: 210, postcodes: ["50001"], entities: { Casetas: 7000 } },
+};

@@ -1,0 +1,77 @@
+import Flatbush from "flatbush";
+import simplify from "simplify-js";
+import { encodeArc, getArcIndex, NO_OWNER } from "../../src/geo/arcs";
+import { calculateBbox, mergeBboxes } from "../../src/geo/bbox";
+import { DETAIL_LEVELS, getArcPartName } from "../../src/geo/detailLevels";
+import { getLongitudeScale } from "../../src/geo/distance";
+import { packStrings } from "../../src/geo/packedStrings";
+import { normalizeGeometry } from "./normalizeGeometry";
+
+/** Douglas-Peucker keeps both end points, so simplified arcs still meet. Latitude is stretched as on a Mercator map. */
+function simplifyArc(points, tolerance) {
+  if (tolerance === 0) return points;
+  const longitudeScale = getLongitudeScale(points[0][1]);
+  const projectedPoints = points.map((point) => ({ x: point[0], y: point[1] / longitudeScale, point }));
+  return simplify(projectedPoints, tolerance, true).map(({ point }) => point);
+}
+
+function buildArcParts(arcs) {
+  return Object.fromEntries(
+    DETAIL_LEVELS.map(({ tolerance }, level) => [
+      getArcPartName(level),
+      packStrings(arcs.map((points) => encodeArc(simplifyArc(points, tolerance)))),
+    ]),
+  );
+}
+
+/** Returns the municipality index to the left and to the right of each arc. */
+function buildArcOwners(arcCount, polygonsByMunicipality) {
+  const arcOwners = new Array(arcCount * 2).fill(NO_OWNER);
+  polygonsByMunicipality.forEach((polygons, municipalityIndex) => {
+    for (const directedArc of polygons.flat(2)) {
+      arcOwners[getArcIndex(directedArc) * 2 + (directedArc < 0 ? 1 : 0)] = municipalityIndex;
+    }
+  });
+  return arcOwners;
+}
+
+/** Returns a node index for each of endPoints; equal points share one. */
+function buildArcNodes(endPoints) {
+  const nodesByPoint = new Map();
+  return endPoints.map((point) => {
+    const key = point.join();
+    if (!nodesByPoint.has(key)) nodesByPoint.set(key, nodesByPoint.size);
+    return nodesByPoint.get(key);
+  });
+}
+
+/** Returns the buffer of a Flatbush index as 32-bit integers, padded to a whole number of them. */
+function buildSpatialIndex(bboxes) {
+  const spatialIndex = new Flatbush(bboxes.length);
+  for (const bbox of bboxes) spatialIndex.add(...bbox);
+  spatialIndex.finish();
+  const words = new Int32Array(Math.ceil(spatialIndex.data.byteLength / Int32Array.BYTES_PER_ELEMENT));
+  new Uint8Array(words.buffer).set(new Uint8Array(spatialIndex.data));
+  return Array.from(words);
+}
+
+export function buildTopologyParts(sourceData) {
+  const { arcs, arcAreas, polygonsByMunicipality } = normalizeGeometry(sourceData);
+  const arcBoxes = arcs.map((points) => calculateBbox(points.flat()));
+  const endPoints = arcs.flatMap((points) => [points[0], points.at(-1)]);
+  const municipalityBoxes = polygonsByMunicipality.map((polygons) =>
+    mergeBboxes(polygons.flat(2).map((directedArc) => arcBoxes[getArcIndex(directedArc)])),
+  );
+
+  return {
+    ...buildArcParts(arcs),
+    arcAreas,
+    arcBoxes: arcBoxes.flat(),
+    arcEndLatitudes: endPoints.map((point) => point[1]),
+    arcNodes: buildArcNodes(endPoints),
+    arcOwners: buildArcOwners(arcs.length, polygonsByMunicipality),
+    municipalityBoxes: municipalityBoxes.flat(),
+    municipalityPolygons: packStrings(polygonsByMunicipality.map((polygons) => JSON.stringify(polygons))),
+    spatialIndex: buildSpatialIndex(municipalityBoxes),
+  };
+}
