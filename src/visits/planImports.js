@@ -1,0 +1,126 @@
+// Each plan takes `records` (an object by code, with tombstones) and returns the array of records to write.
+// A preview passes that array to summarizePlan; a thunk passes it to the store.
+import { haveSameContent } from "./compareRecords";
+import { getGreaterValue } from "./compareValues";
+import { indexRemoteVisits, mergeRemoteRecords } from "./mergeRemoteRecords";
+import { mergeVisit } from "./mergeVisit";
+import { getEditTimestamp, stampFields, supersedeField, supersedeSource, upsertPhotos } from "./stampRecord";
+import { compareVisitDates } from "./visitDate";
+import { editRecord, markRecord, unmarkRecord } from "./visitEdits";
+import { findPhoto, getLivePhotos, isLiveRecord, sortPhotos } from "./visitRecord";
+
+/** Marks each unvisited entry of `newVisits`, and applies each of `earlierDates` that is still earlier. */
+export function planScanImport(records, { newVisits = [], earlierDates = [] }, now) {
+  const markedRecords = newVisits.flatMap(({ municipalityCode, date }) => {
+    const record = records[municipalityCode];
+    if (isLiveRecord(record)) return [];
+    return markRecord(record, { municipalityCode, source: "photos", defaultDate: date }, now);
+  });
+  const redatedRecords = earlierDates.flatMap(({ municipalityCode, date }) => {
+    const record = records[municipalityCode];
+    if (!isLiveRecord(record) || compareVisitDates(date, record.date) >= 0) return [];
+    return editRecord(supersedeField(record, "date", date), {}, now);
+  });
+  return markedRecords.concat(redatedRecords);
+}
+
+/** `rows` has one entry per municipality. On an existing visit a row only fills an unknown date or an empty note. */
+export function planCsvImport(records, rows, now) {
+  return rows.flatMap(({ municipalityCode, date, note }) => {
+    const record = records[municipalityCode];
+    const isVisited = isLiveRecord(record);
+    const enteredFields = {};
+    if (date && !(isVisited && record.date)) enteredFields.date = date;
+    if (note && !(isVisited && record.note)) enteredFields.note = note;
+
+    if (!isVisited) return markRecord(record, { municipalityCode, source: "import", enteredFields }, now);
+    return Object.keys(enteredFields).length > 0 ? editRecord(record, enteredFields, now) : [];
+  });
+}
+
+/** A file may have no photo ids. A photo takes the id of the local one with its asset, so it is not attached twice. */
+function adoptLocalPhotoIds(backupRecord, localRecord) {
+  const unmatchedPhotos = localRecord.photos.filter((photo) => photo.assetId && !findPhoto(backupRecord, photo.id));
+  const photos = backupRecord.photos.map((photo) => {
+    const matches = unmatchedPhotos.filter(({ assetId }) => assetId === photo.assetId);
+    const match = matches.find(({ deleted }) => !deleted) ?? matches[0];
+    if (!match || findPhoto(localRecord, photo.id)) return photo;
+    return { ...photo, id: match.id, creationTime: photo.creationTime ?? match.creationTime };
+  });
+  return { ...backupRecord, photos: sortPhotos(photos) };
+}
+
+function indexBackupVisits(records, visits) {
+  const backupRecords = indexRemoteVisits(visits);
+  backupRecords.forEach((backupRecord, municipalityCode) => {
+    if (backupRecord.photos.length > 0 && records[municipalityCode]) {
+      backupRecords.set(municipalityCode, adoptLocalPhotoIds(backupRecord, records[municipalityCode]));
+    }
+  });
+  return backupRecords;
+}
+
+/** Edits every field and photo of `record` to its value in `backupRecord`. */
+function restoreRecord(record, backupRecord, now) {
+  const updatedAt = getGreaterValue(getEditTimestamp(record, now), getEditTimestamp(backupRecord, now));
+  const removedPhotos = getLivePhotos(record).map((photo) => ({ ...photo, deleted: true, updatedAt }));
+  const restoredPhotos = getLivePhotos(backupRecord).map((photo) => {
+    const { thumbPath, localAssetId } = findPhoto(record, photo.id) ?? photo;
+    return { ...photo, thumbPath, localAssetId, updatedAt };
+  });
+  const fields = { deleted: false, date: backupRecord.date, note: backupRecord.note };
+  const withFields = stampFields(supersedeSource(record, backupRecord), fields, updatedAt);
+  return upsertPhotos(withFields, removedPhotos.concat(restoredPhotos));
+}
+
+function restoreVisits(records, visits, now) {
+  return Array.from(indexBackupVisits(records, visits).values())
+    .filter(isLiveRecord)
+    .map((backupRecord) => restoreRecord(records[backupRecord.municipalityCode] ?? backupRecord, backupRecord, now));
+}
+
+/** Merges `visits` by the same rules as a sync. */
+export function planBackupMerge(records, visits) {
+  return mergeRemoteRecords(records, indexBackupVisits(records, visits));
+}
+
+/** Returns the live `visits` that a merge leaves unmarked because their local tombstone is newer. */
+export function findVisitsLostToDeletion(records, visits) {
+  return visits.filter((visit) => {
+    const record = records[visit.municipalityCode];
+    return !visit.deleted && record?.deleted && mergeVisit(record, visit).deleted;
+  });
+}
+
+/** Restores those of `visits` that are not visited now. */
+export function planBackupRestore(records, visits, now) {
+  const missingVisits = visits.filter((visit) => !isLiveRecord(records[visit.municipalityCode]));
+  return restoreVisits(records, missingVisits, now);
+}
+
+/** Restores all of `visits` and unmarks every other visit. */
+export function planBackupReplace(records, visits, now) {
+  const restoredRecords = restoreVisits(records, visits, now);
+  const restoredCodes = new Set(restoredRecords.map((record) => record.municipalityCode));
+  const tombstones = Object.values(records)
+    .filter((record) => !record.deleted && !restoredCodes.has(record.municipalityCode))
+    .map((record) => unmarkRecord(record, now));
+  return restoredRecords.concat(tombstones);
+}
+
+/** Returns the codes of the visits that writing `plannedRecords` would add, visibly change and remove. */
+export function summarizePlan(records, plannedRecords) {
+  const summary = { addedCodes: [], changedCodes: [], removedCodes: [] };
+  for (const plannedRecord of plannedRecords) {
+    const { municipalityCode, deleted } = plannedRecord;
+    const record = records[municipalityCode];
+    if (!isLiveRecord(record)) {
+      if (!deleted) summary.addedCodes.push(municipalityCode);
+    } else if (deleted) {
+      summary.removedCodes.push(municipalityCode);
+    } else if (!haveSameContent(record, plannedRecord)) {
+      summary.changedCodes.push(municipalityCode);
+    }
+  }
+  return summary;
+}
