@@ -1,0 +1,34 @@
+import { getPhotoIndex } from "../photos/photoIndex";
+import { eraseRecord } from "../visits/visitEdits";
+import { allDataDeleted } from "./allDataDeleted";
+import { syncNow } from "./syncActions";
+import { wikipediaApi } from "./wikipediaApi";
+import { writeVisits } from "./writeVisits";
+
+/**
+ * Replaces every visit with a blank tombstone and removes all other user data from this device. The sync run that
+ * pushes the tombstones, now or later, also removes other installations' files.
+ * Rejects, after every other step has run, when a local file or the photo index cannot be removed.
+ */
+export function deleteAllData() {
+  return async (dispatch, getState, services) => {
+    // Only a visit that this device knows can get a tombstone.
+    await dispatch(syncNow());
+
+    dispatch(
+      writeVisits("deleteAll", (records, now) => Object.values(records).map((record) => eraseRecord(record, now))),
+    );
+    dispatch(allDataDeleted());
+    dispatch(wikipediaApi.util.resetApiState());
+
+    const steps = [
+      getPhotoIndex(services).clear(),
+      services.photoFiles.deleteAllCopies(),
+      services.photoFiles.clearImageCache(),
+      services.files.clearCache(),
+      dispatch(syncNow()),
+    ];
+    const failure = (await Promise.allSettled(steps)).find((result) => result.status === "rejected");
+    if (failure) throw failure.reason;
+  };
+}
