@@ -1,0 +1,32 @@
+import { FULL_DETAIL_LEVEL } from "../../src/geo/detailLevels";
+import { COARSEST_LEVEL } from "../../src/geo/frame/arcPaths";
+import { getTilePartName } from "../../src/geo/frame/buildFrame";
+import { createDot } from "../../src/geo/frame/getDots";
+import { mergeRects } from "../../src/geo/frame/rects";
+import { INSET_RECT, projectBox } from "../../src/geo/projection";
+import { buildMapLabels } from "./map/buildMapLabels";
+import { buildMapTiles } from "./map/buildMapTiles";
+
+/** Ceuta, Melilla and the other territories. */
+const DOT_PROVINCE_CODES = ["51", "52", "54"];
+
+function buildMapRects(dataset) {
+  const provinces = {};
+  for (const { code } of dataset.getProvinces()) {
+    const municipalities = dataset.getProvinceMunicipalities(code);
+    provinces[code] = municipalities.map(({ mainBbox }) => projectBox(mainBbox)).reduce(mergeRects);
+  }
+  return { country: Object.values(provinces).reduce(mergeRects, INSET_RECT), provinces };
+}
+
+export function buildMapParts(_sourceData, dataset) {
+  const parts = {
+    mapRects: buildMapRects(dataset),
+    mapDots: DOT_PROVINCE_CODES.flatMap((code) => dataset.getProvinceMunicipalities(code)).map(createDot),
+    mapLabels: buildMapLabels(dataset),
+  };
+  for (let level = FULL_DETAIL_LEVEL + 1; level <= COARSEST_LEVEL; level += 1) {
+    parts[getTilePartName(level)] = buildMapTiles(dataset, level);
+  }
+  return parts;
+}

@@ -1,0 +1,68 @@
+import { useMemo } from "react";
+import { Easing, useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { clampCamera, interpolateCamera } from "./cameraMath";
+
+const MOVE_DURATION_MS = 400;
+
+/**
+ * Holds the camera on the UI thread. `onSettle(camera)` must be stable, and runs on the JavaScript thread when an
+ * animation completes. Returns the `camera` shared value and the worklets that read and change it.
+ */
+export function useMapCamera(initialCamera, onSettle) {
+  const transition = useSharedValue({ from: initialCamera, to: initialCamera });
+  const progress = useSharedValue(1);
+  const camera = useDerivedValue(() => interpolateCamera(transition.get().from, transition.get().to, progress.get()));
+
+  return useMemo(() => {
+    // `camera` is derived once per frame, so it is stale for the second of two gesture events in one frame.
+    function getCamera() {
+      "worklet";
+      return interpolateCamera(transition.get().from, transition.get().to, progress.get());
+    }
+
+    function isAnimating() {
+      "worklet";
+      return progress.get() < 1;
+    }
+
+    /** Cancels any animation and does not call `onSettle`. */
+    function setCamera(nextCamera) {
+      "worklet";
+      transition.set({ from: nextCamera, to: nextCamera });
+      progress.set(1);
+    }
+
+    /** With Reduce Motion on, `withTiming` completes at once. */
+    function animateCamera(target, timing) {
+      "worklet";
+      transition.set({ from: getCamera(), to: target });
+      progress.set(0);
+      progress.set(
+        withTiming(1, timing, (isFinished) => {
+          if (isFinished) {
+            scheduleOnRN(onSettle, target);
+          }
+        }),
+      );
+    }
+
+    function moveCamera(target) {
+      "worklet";
+      animateCamera(target, { duration: MOVE_DURATION_MS, easing: Easing.inOut(Easing.quad) });
+    }
+
+    /** Follows a change of the window or the controls. A camera at home, or now below its scale, goes to the new home. */
+    function applyLimits(limits) {
+      "worklet";
+      const { to } = transition.get();
+      const { home } = limits;
+      const hasMoved = to.x !== home.x || to.y !== home.y || to.scale !== home.scale;
+      if (hasMoved && clampCamera(to, limits).isHome) {
+        moveCamera(home);
+      }
+    }
+
+    return { camera, getCamera, isAnimating, setCamera, animateCamera, moveCamera, applyLimits };
+  }, [camera, transition, progress, onSettle]);
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import { AppButton } from "../../../../components/AppButton";
+import { AppText } from "../../../../components/AppText";
+import { Badge } from "../../../../components/Badge";
+import { IconAction } from "../../../../components/IconAction";
+import { Silhouette } from "../../../../components/maps/Silhouette";
+import { BUTTON_HEIGHT, radius, spacing, useAppTheme } from "../../../../components/theme";
+import { useDataset } from "../../../context/ServicesContext";
+import { useFormatters } from "../../../i18n/useFormatters";
+import { selectVisit } from "../../../redux/visitSelectors";
+import { HoldButton } from "./HoldButton";
+
+const SILHOUETTE_SIZE = 64;
+
+export function MunicipalityCard({ municipalityCode, onMark, onOpenDetail }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { formatProvinceName, formatVisitDate } = useFormatters();
+  const dataset = useDataset();
+  const visit = useSelector((state) => selectVisit(state, municipalityCode));
+  const { name, provinceCode, population } = dataset.getMunicipality(municipalityCode);
+  const provinceName = formatProvinceName(dataset.getProvince(provinceCode));
+  const openDetail = () => onOpenDetail(municipalityCode);
+
+  return (
+    <View testID="municipality-card" style={styles.card}>
+      <View style={styles.summary}>
+        <Silhouette
+          dataset={dataset}
+          municipalityCode={municipalityCode}
+          size={SILHOUETTE_SIZE}
+          isVisited={Boolean(visit)}
+        />
+        <View style={styles.texts}>
+          <AppText variant="title" role="heading" style={styles.name}>
+            {name}
+          </AppText>
+          <AppText color="textMuted">
+            {population === null ? provinceName : `${provinceName} · ${t("common.people", { count: population })}`}
+          </AppText>
+          <View style={styles.status}>
+            {visit ? (
+              <>
+                <Badge tone="success" icon="check" label={t("common.visited")} />
+                <AppText variant="caption" weight="600" color="textSecondary">
+                  {formatVisitDate(visit.date)}
+                </AppText>
+              </>
+            ) : (
+              <Badge label={t("common.notVisited")} />
+            )}
+          </View>
+        </View>
+      </View>
+      {visit ? (
+        <AppButton icon="notebook-outline" label={t("map.card.openVisit")} onPress={openDetail} />
+      ) : (
+        <View style={styles.actions}>
+          <HoldButton key={municipalityCode} onHold={() => onMark(municipalityCode)} />
+          <IconAction
+            icon="information-outline"
+            label={t("map.card.details")}
+            onPress={openDetail}
+            style={[styles.detailsButton, { backgroundColor: colors.primarySoft }]}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  texts: { flex: 1 },
+  // The panel's Close button is over this corner.
+  name: { marginRight: spacing.xxl },
+  status: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm, marginTop: 6 },
+  actions: { flexDirection: "row", gap: spacing.sm },
+  detailsButton: { width: BUTTON_HEIGHT, height: "auto", borderRadius: radius.button },
+});
