@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { AppButton } from "../../../components/AppButton";
+import { Card } from "../../../components/Card";
+import { ListRow } from "../../../components/ListRow";
+import { MessageState } from "../../../components/MessageState";
+import { ScreenScrollView } from "../../../components/ScreenScrollView";
+import { spacing } from "../../../components/theme";
+import { ImportError } from "./ImportError";
+import { useFilePicker } from "./useFilePicker";
+
+export function ImportFailure({ error, fileName, format }) {
+  const { t } = useTranslation();
+  const pickImportFile = useFilePicker();
+  const { reason, details } = error instanceof ImportError ? error : new ImportError("readFailed");
+
+  return (
+    <ScreenScrollView isCentered>
+      <MessageState
+        icon="file-alert-outline"
+        tone="danger"
+        title={t(`backup.errors.${reason}.title`)}
+        message={t(`backup.errors.${reason}.message`, details)}
+      >
+        <Card isPadded={false} style={styles.fileCard}>
+          <ListRow accessible icon="file-outline" title={fileName} description={t("backup.nothingChanged")} />
+        </Card>
+        <AppButton label={t("backup.pickAnotherFile")} onPress={() => pickImportFile(format)} />
+      </MessageState>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fileCard: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppButton } from "../../../components/AppButton";
+import { BottomActionBar } from "../../../components/BottomActionBar";
+import { StaticMap } from "../../../components/maps/StaticMap";
+import { MessageState } from "../../../components/MessageState";
+import { ScreenScrollView } from "../../../components/ScreenScrollView";
+import { radius, spacing, useAppTheme } from "../../../components/theme";
+import { useDataset } from "../../context/ServicesContext";
+import { useDatasetSelector } from "../../context/useDatasetSelector";
+import { selectVisitedCodesByProvince } from "../../redux/progressSelectors";
+
+const MAX_MAP_WIDTH = 520;
+
+/** counts maps keys of backup.counts to numbers; zeros are not shown. */
+export function ImportResult({ counts, onUndo }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const dataset = useDataset();
+  const visitedCodesByProvince = useDatasetSelector(selectVisitedCodesByProvince);
+  const [mapLayout, setMapLayout] = useState(null);
+  const summary = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(`backup.counts.${key}`, { count }))
+    .join("\n");
+
+  return (
+    <>
+      <ScreenScrollView isCentered maxWidth={MAX_MAP_WIDTH}>
+        <MessageState
+          icon="check-bold"
+          tone="success"
+          title={t("backup.result.title")}
+          message={summary}
+          style={styles.message}
+        />
+        <View
+          aria-hidden
+          style={[styles.map, { backgroundColor: colors.mapBackground }]}
+          onLayout={(event) => setMapLayout(event.nativeEvent.layout)}
+        >
+          {mapLayout && (
+            <View style={StyleSheet.absoluteFill}>
+              <StaticMap
+                dataset={dataset}
+                visitedCodesByProvince={visitedCodesByProvince}
+                width={mapLayout.width}
+                height={mapLayout.height}
+                colors={colors}
+              />
+            </View>
+          )}
+        </View>
+      </ScreenScrollView>
+      <BottomActionBar>
+        <AppButton label={t("backup.result.showMap")} onPress={() => navigation.popTo("Map")} />
+        <AppButton isCompact variant="text" label={t("backup.result.undo")} onPress={onUndo} />
+      </BottomActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingVertical: spacing.sm },
+  map: { flexGrow: 1, minHeight: 200, maxHeight: 340, borderRadius: radius.card, overflow: "hidden" },
+});

@@ -1,0 +1,95 @@
+import Papa from "papaparse";
+import { ImportError } from "../ImportError";
+import { findHeader } from "./findHeader";
+import { unescapeNote } from "./noteEscaping";
+
+export const MAX_ROW_COUNT = 100_000;
+
+// Empty spreadsheet columns, quotes and list numbering ("12. ") around a name.
+const LINE_PREFIX_PATTERN = /^[\s,;"]*(?:\d+[.)]\s+)?/;
+const LINE_CONTENT_PATTERN = /^.*[^\s,;"]/;
+const NAME_LIST_HEADER = { labels: [""], columnIndexByField: { name: 0 } };
+
+/**
+ * Splits text into { records, ignoredColumns, hasHeader }. Each non-empty row becomes a record of its cells' text:
+ * { rowNumber, code, name, province, date, note, visited, hasExtraCells }. visited is null without such a column.
+ * rowNumber is the number that a spreadsheet shows. Without a header, each line is one name.
+ */
+export function readCsvRecords(text) {
+  const header = findHeader(text);
+  const records = [];
+
+  function addRow(cells, rowNumber) {
+    if (cells.some((cell) => cell.trim() !== "")) {
+      records.push(buildRecord(cells, rowNumber, header ?? NAME_LIST_HEADER));
+    }
+    if (records.length > MAX_ROW_COUNT) {
+      throw new ImportError("tooManyRows", { maxRowCount: MAX_ROW_COUNT });
+    }
+  }
+
+  if (!header) {
+    forEachListLine(text, addRow);
+    return { records, ignoredColumns: [], hasHeader: false };
+  }
+  forEachTableRow(text, header, addRow);
+  return { records, ignoredColumns: getIgnoredColumns(header), hasHeader: true };
+}
+
+function forEachListLine(text, onRow) {
+  text.split(/\r\n?|\n/).forEach((line, lineIndex) => {
+    const name = LINE_CONTENT_PATTERN.exec(line.replace(LINE_PREFIX_PATTERN, ""))?.[0] ?? "";
+    onRow([name], lineIndex + 1);
+  });
+}
+
+function forEachTableRow(text, { delimiter, rowIndex: headerRowIndex }, onRow) {
+  let rowNumber = 0;
+  Papa.parse(normalizeWhitespace(text, delimiter), {
+    delimiter,
+    newline: "\n",
+    step({ data: cells, errors }) {
+      rowNumber += 1;
+      // An unbalanced quote joins the following rows into one cell, so no later row can be trusted.
+      if (errors.length > 0) {
+        throw new ImportError("unbalancedQuote", { rowNumber });
+      }
+      if (rowNumber > headerRowIndex + 1) {
+        onRow(cells, rowNumber);
+      }
+    },
+  });
+}
+
+/**
+ * Papa Parse accepts one kind of line end per file and no space before an opening quote. Outside quoted fields, this
+ * converts each line end to "\n" and removes the spaces before an opening quote and at the end of a field.
+ */
+function normalizeWhitespace(text, delimiter) {
+  const boundary = `[${delimiter}\\r\\n]`;
+  const pattern = new RegExp(`(?<=^|${boundary}) *((?:"[^"]*")+)|(\\r\\n?)| +(?=${boundary}|$)`, "g");
+  return text.replace(pattern, (match, quotedField, lineEnd) => quotedField ?? (lineEnd ? "\n" : ""));
+}
+
+function buildRecord(cells, rowNumber, { delimiter, labels, columnIndexByField }) {
+  const getCell = (field) => cells[columnIndexByField[field]] ?? "";
+  // A typed note in the last column can hold unquoted delimiters.
+  const isNoteLast = columnIndexByField.note === labels.length - 1;
+  const noteCell = isNoteLast ? cells.slice(columnIndexByField.note).join(delimiter) : getCell("note");
+
+  return {
+    rowNumber,
+    code: getCell("code").trim(),
+    name: getCell("name").trim(),
+    province: getCell("province").trim(),
+    date: getCell("date").trim(),
+    note: unescapeNote(noteCell.trimStart()),
+    visited: "visited" in columnIndexByField ? getCell("visited").trim() : null,
+    hasExtraCells: !isNoteLast && cells.slice(labels.length).some((cell) => cell.trim() !== ""),
+  };
+}
+
+function getIgnoredColumns({ labels, columnIndexByField }) {
+  const usedIndexes = Object.values(columnIndexByField);
+  return labels.map((label) => label.trim()).filter((label, index) => label !== "" && !usedIndexes.includes(index));
+}

@@ -1,0 +1,101 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../../components/AppText";
+import { CheckCircle } from "../../../../components/CheckCircle";
+import { ListRow } from "../../../../components/ListRow";
+import { useAppTheme } from "../../../../components/theme";
+import { useDataset } from "../../../context/ServicesContext";
+import { useFormatters } from "../../../i18n/useFormatters";
+import { MAX_NOTE_LENGTH } from "../../../visits/limits";
+import { MunicipalityRow } from "./MunicipalityRow";
+
+const MAX_LISTED_ROW_NUMBERS = 3;
+
+function RowNumbers({ rowNumbers }) {
+  const { t } = useTranslation();
+  const ellipsis = rowNumbers.length > MAX_LISTED_ROW_NUMBERS ? "…" : "";
+  const numbers = rowNumbers.slice(0, MAX_LISTED_ROW_NUMBERS).join(", ") + ellipsis;
+  return (
+    <AppText isTabular variant="caption" color="textMuted" style={styles.rowNumbers}>
+      {t("backup.csv.rowNumbers", { count: rowNumbers.length, numbers })}
+    </AppText>
+  );
+}
+
+export function CsvVisitRow({ visit, effects }) {
+  const { formatVisitDate } = useFormatters();
+  return (
+    <MunicipalityRow
+      municipalityCode={visit.municipalityCode}
+      details={[formatVisitDate(visit.date)]}
+      note={visit.note}
+      effects={effects}
+      trailing={<RowNumbers rowNumbers={visit.rowNumbers} />}
+    />
+  );
+}
+
+export function ExistingVisitRow({ visit, before, after }) {
+  const { t } = useTranslation();
+  const effects = [
+    before.date !== after.date && t("backup.effects.addsDate"),
+    before.note !== after.note && t("backup.effects.addsNote"),
+    visit.date && visit.date !== after.date && t("backup.effects.keepsDate"),
+    visit.note && visit.note !== after.note && t("backup.effects.keepsNote"),
+  ];
+  return <CsvVisitRow visit={visit} effects={effects} />;
+}
+
+/** Pressing the chosen candidate again clears the choice. */
+export function AmbiguousRow({ row, chosenCode, onChoose }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const dataset = useDataset();
+  return (
+    <View role="radiogroup">
+      <View style={{ backgroundColor: colors.background }}>
+        <ListRow
+          accessible
+          title={t("backup.csv.quotedCells", { label: row.label })}
+          description={t(`backup.causes.${row.cause}`)}
+          trailing={<RowNumbers rowNumbers={[row.rowNumber]} />}
+        />
+      </View>
+      {row.candidateCodes.map((code) => {
+        const { population } = dataset.getMunicipality(code);
+        const isChosen = code === chosenCode;
+        return (
+          <MunicipalityRow
+            key={code}
+            role="radio"
+            aria-checked={isChosen}
+            municipalityCode={code}
+            isVisited={isChosen}
+            details={[population !== null && t("common.people", { count: population })]}
+            trailing={<CheckCircle isChecked={isChosen} />}
+            onPress={() => onChoose(isChosen ? null : code)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+export function RejectedRow({ row }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      accessible
+      title={row.label || t("backup.csv.noName")}
+      trailing={<RowNumbers rowNumbers={[row.rowNumber]} />}
+    >
+      <AppText variant="caption" color={row.cause === "notVisited" ? "textMuted" : "warning"}>
+        {t(`backup.causes.${row.cause}`, { value: row.value, maxNoteLength: MAX_NOTE_LENGTH })}
+      </AppText>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowNumbers: { maxWidth: "25%", alignSelf: "flex-start", textAlign: "right" },
+});
