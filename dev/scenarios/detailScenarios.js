@@ -1,0 +1,77 @@
+import { MAX_NOTE_LENGTH } from "../../src/visits/limits";
+import { buildSampleSummary } from "../buildSampleSummary";
+import { buildDetailScenario, PATONES_PHOTOS } from "../buildDetailScenario";
+
+const TERRITORY_CODE = "54001";
+const GARGANTILLA_CODE = "28063";
+const TOLEDO_CODE = "45168";
+const TORRELAGUNA_CODE = "28151";
+
+const NOTE = "Slate houses, and lunch by the old washhouse.";
+const LONG_NOTE = "We left the car below and took the path up the ravine, past the threshing floors. "
+  .repeat(30)
+  .slice(0, MAX_NOTE_LENGTH - 33);
+
+const [firstPhoto, secondPhoto, thirdPhoto] = PATONES_PHOTOS;
+const TWO_PHOTO_VISIT = { date: "2021-10-17", note: NOTE, photos: [firstPhoto, secondPhoto] };
+const FIVE_PHOTO_VISIT = { ...TWO_PHOTO_VISIT, photos: PATONES_PHOTOS };
+const DELETED_PHOTO = { ...secondPhoto, assetId: "ph://deleted/L0/001", creationTime: Date.UTC(2021, 9, 17, 15) };
+const REMOTE_PHOTO = { ...DELETED_PHOTO, thumbPath: null };
+
+const CACHED_SUMMARY = {
+  ...buildSampleSummary("Toledo"),
+  fetchedAt: "2026-09-20T16:00:00.000Z",
+};
+
+function buildWikipediaScenario(response, cachedSummary) {
+  return buildDetailScenario({ municipalityCode: TOLEDO_CODE, visit: null, cachedSummary, wikipedia: { response } });
+}
+
+function buildUnavailablePhotoScenario(photo, options) {
+  return buildDetailScenario({ visit: { ...TWO_PHOTO_VISIT, photos: [firstPhoto, photo, thirdPhoto] }, ...options });
+}
+
+async function openDatePicker({ screen, user, t }) {
+  await user.click(await screen.findByText(t("detail.date.label")));
+}
+
+export const detailScenarios = {
+  "detail-new-visit": buildDetailScenario({ hasIndex: false, photoLibrary: { permission: "undetermined" } }),
+  "detail-unvisited": buildDetailScenario({ municipalityCode: TORRELAGUNA_CODE, visit: null }),
+  "detail-long-name": buildDetailScenario({ municipalityCode: GARGANTILLA_CODE, visit: { date: "1998" } }),
+  "detail-territory": buildDetailScenario({ municipalityCode: TERRITORY_CODE }),
+
+  "detail-unknown-date": buildDetailScenario({ visit: { ...TWO_PHOTO_VISIT, date: null } }),
+  "detail-date-picker": { ...buildDetailScenario({ visit: { date: "2026-10-03" } }), play: openDatePicker },
+  "detail-partial-date-picker": { ...buildDetailScenario({ visit: { date: "1998-08" } }), play: openDatePicker },
+  "detail-note-near-limit": {
+    ...buildDetailScenario({ visit: { note: LONG_NOTE } }),
+    play: async ({ screen, user, t }) => user.click(await screen.findByLabelText(t("detail.note.label"))),
+  },
+  "detail-unmark-dialog": {
+    ...buildDetailScenario({ visit: TWO_PHOTO_VISIT }),
+    async play({ screen, user, t }) {
+      const unmarkButton = await screen.findByRole("button", { name: t("detail.unmark.action") });
+      await screen.findByText(t("detail.wikipedia.readArticle"));
+      unmarkButton.scrollIntoView();
+      await user.click(unmarkButton);
+    },
+  },
+
+  "detail-five-photos": buildDetailScenario({ visit: FIVE_PHOTO_VISIT }),
+  "detail-missing-photo": buildUnavailablePhotoScenario(DELETED_PHOTO),
+  "detail-photo-not-on-device": buildUnavailablePhotoScenario(REMOTE_PHOTO),
+  "detail-photo-viewer": buildDetailScenario({ visit: FIVE_PHOTO_VISIT, viewedPhotoId: secondPhoto.id }),
+  "detail-photo-viewer-missing": buildUnavailablePhotoScenario(DELETED_PHOTO, { viewedPhotoId: DELETED_PHOTO.id }),
+
+  "detail-suggestions": buildDetailScenario({ visit: TWO_PHOTO_VISIT }),
+  "detail-suggestions-none": buildDetailScenario({ municipalityCode: TORRELAGUNA_CODE }),
+  "detail-suggestions-denied": buildDetailScenario({ visit: TWO_PHOTO_VISIT, photoLibrary: { permission: "denied" } }),
+
+  "detail-wikipedia-loading": buildWikipediaScenario("pending"),
+  "detail-wikipedia-with-image": buildWikipediaScenario("article"),
+  "detail-wikipedia-without-image": buildWikipediaScenario("articleWithoutImage"),
+  "detail-wikipedia-offline": buildWikipediaScenario("offline"),
+  "detail-wikipedia-offline-cached": buildWikipediaScenario("offline", CACHED_SUMMARY),
+  "detail-wikipedia-no-article": buildWikipediaScenario("noArticle"),
+};

@@ -1,0 +1,48 @@
+import { createSampleImageUri } from "../samplePhotos/createSampleImageUri";
+
+/**
+ * In-memory photo copies. A thumbPath from stored state has a drawn image until it is deleted.
+ *
+ * - `missingPaths`: thumbPaths that have no file.
+ * - `unreadableUris`: source URIs for which saveCopy rejects.
+ */
+export function createFakePhotoFiles({ missingPaths = [], unreadableUris = [] } = {}) {
+  const urisByPath = new Map(missingPaths.map((thumbPath) => [thumbPath, null]));
+  let hasStoredCopies = true;
+
+  const photoFiles = {
+    async saveCopy(sourceUri, photoId) {
+      if (unreadableUris.includes(sourceUri)) {
+        throw new Error(`Cannot read the source image of photoId ${photoId}`);
+      }
+      const thumbPath = `photos/${photoId}.jpg`;
+      urisByPath.set(thumbPath, sourceUri);
+      return thumbPath;
+    },
+
+    findCopyUri(thumbPath) {
+      if (urisByPath.has(thumbPath)) {
+        return urisByPath.get(thumbPath);
+      }
+      return hasStoredCopies ? createSampleImageUri(thumbPath) : null;
+    },
+
+    async deleteCopy(thumbPath) {
+      urisByPath.set(thumbPath, null);
+    },
+
+    async deleteAllCopies() {
+      urisByPath.clear();
+      hasStoredCopies = false;
+    },
+
+    async clearImageCache() {
+      photoFiles.isImageCacheCleared = true;
+    },
+
+    // State for tests.
+    isImageCacheCleared: false,
+    getSavedPaths: () => [...urisByPath.keys()].filter((thumbPath) => urisByPath.get(thumbPath)),
+  };
+  return photoFiles;
+}

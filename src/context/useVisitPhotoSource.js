@@ -1,0 +1,25 @@
+import { useCallback, useMemo } from "react";
+import { useDispatch } from "react-redux";
+import { getCopySource, resolvePhotoSource } from "../photos/copies/resolvePhotoSource";
+import { setLocalPhotoFields } from "../redux/photoActions";
+import { useServices } from "./ServicesContext";
+import { useFocusedQuery } from "./useFocusedQuery";
+
+/** Returns the { uri, status } of an attached photo; resolvePhotoSource.js lists the statuses. */
+export function useVisitPhotoSource(municipalityCode, photo) {
+  const services = useServices();
+  const dispatch = useDispatch();
+  const copySource = useMemo(() => getCopySource(services.photoFiles, photo, "loading"), [services, photo]);
+
+  const loadResolution = useCallback(async () => {
+    const { localAssetId, ...source } = await resolvePhotoSource(services, photo);
+    if (localAssetId && localAssetId !== (photo.localAssetId ?? photo.assetId)) {
+      dispatch(setLocalPhotoFields({ municipalityCode, photoId: photo.id, localAssetId }));
+    }
+    return { photoId: photo.id, source };
+  }, [services, dispatch, municipalityCode, photo]);
+  const resolution = useFocusedQuery(loadResolution);
+
+  // A recycled list row receives another photo while it still holds the previous resolution.
+  return resolution?.photoId === photo.id ? resolution.source : copySource;
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { spacing } from "../../../components/theme";
+import { useFormatters } from "../../i18n/useFormatters";
+import { formatFacts } from "./formatFacts";
+
+export function FactTiles({ municipality }) {
+  const { t } = useTranslation();
+  const facts = formatFacts(municipality, useFormatters());
+  if (facts.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      {facts.map(({ name, text }) => (
+        <Card accessible key={name} style={styles.tile}>
+          <AppText variant="overline" color="textMuted">
+            {t(`detail.facts.${name}`)}
+          </AppText>
+          <AppText isTabular variant="headline" weight="800">
+            {text}
+          </AppText>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  tile: { flexGrow: 1, minWidth: "28%", gap: spacing.xs, padding: spacing.md },
+});
