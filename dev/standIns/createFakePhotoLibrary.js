@@ -1,5 +1,7 @@
+import { findClosestAssetId } from "../../src/photos/photoMetadata";
 import { buildSampleAssets } from "../samplePhotos/buildSampleAssets";
 import { createSampleImageUri } from "../samplePhotos/createSampleImageUri";
+import { createEmitter } from "./createEmitter";
 
 function compareByCreationTime(first, second) {
   return (first.creationTime ?? Number.MIN_SAFE_INTEGER) - (second.creationTime ?? Number.MIN_SAFE_INTEGER);
@@ -17,7 +19,7 @@ function compareByCreationTime(first, second) {
 export function createFakePhotoLibrary(options = {}, { dataset } = {}) {
   const { assets = () => buildSampleAssets(dataset), requestResult = "granted", pauseAfterLocationCount } = options;
   let { permission = "undetermined", limitedAssetIds, listFailureCount = 0 } = options;
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
   const locationRequestIds = [];
   let assetsById = null;
   let sortedAssets = null;
@@ -46,7 +48,7 @@ export function createFakePhotoLibrary(options = {}, { dataset } = {}) {
 
   function notifyChange() {
     sortedAssets = null;
-    listeners.forEach((listener) => listener());
+    emit();
   }
 
   return {
@@ -67,10 +69,7 @@ export function createFakePhotoLibrary(options = {}, { dataset } = {}) {
       }, 0);
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     async listAssets({ cursor, limit }) {
       if (listFailureCount > 0) {
@@ -102,8 +101,7 @@ export function createFakePhotoLibrary(options = {}, { dataset } = {}) {
 
     getAssetCreationTime: async (assetId) => findAsset(assetId)?.creationTime ?? null,
 
-    findAssetIdByCreationTime: async (creationTimeMs) =>
-      getSortedAssets().find(({ creationTime }) => creationTime === creationTimeMs)?.id ?? null,
+    findAssetIdByCreationTime: async (creationTimeMs) => findClosestAssetId(getSortedAssets(), creationTimeMs),
 
     getAssetUri: createSampleImageUri,
 

@@ -58,8 +58,9 @@ export async function loadEntryTable(storage) {
       dirtyChunkIndexes.add(entry.chunkIndex);
     },
 
-    removeEntry({ assetId, chunkIndex }) {
-      chunks[chunkIndex] = chunks[chunkIndex].filter((entry) => entry.assetId !== assetId);
+    removeEntry(entry) {
+      const { assetId, chunkIndex } = entry;
+      chunks[chunkIndex].splice(chunks[chunkIndex].indexOf(entry), 1);
       entriesById.delete(assetId);
       dirtyChunkIndexes.add(chunkIndex);
       openChunkIndex = Math.min(openChunkIndex, chunkIndex);

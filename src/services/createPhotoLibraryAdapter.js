@@ -8,6 +8,7 @@ import {
   Query,
   requestPermissionsAsync,
 } from "expo-media-library";
+import { CREATION_TIME_TOLERANCE_MS, findClosestAssetId } from "../photos/photoMetadata";
 
 // PhotoKit stores fractions of a millisecond and the library rounds them, so a time filter needs this margin.
 const ROUNDING_MARGIN_MS = 1;
@@ -89,11 +90,10 @@ export function createPhotoLibraryAdapter() {
 
     async findAssetIdByCreationTime(creationTimeMs) {
       const rows = await createImageQuery()
-        .gte(AssetField.CREATION_TIME, creationTimeMs - ROUNDING_MARGIN_MS)
-        .lte(AssetField.CREATION_TIME, creationTimeMs + ROUNDING_MARGIN_MS)
-        .limit(1)
+        .gte(AssetField.CREATION_TIME, creationTimeMs - CREATION_TIME_TOLERANCE_MS)
+        .lte(AssetField.CREATION_TIME, creationTimeMs + CREATION_TIME_TOLERANCE_MS)
         .exeForMetadata();
-      return rows[0]?.id ?? null;
+      return findClosestAssetId(rows, creationTimeMs);
     },
 
     // expo-image loads a `ph://` id at the size of its view.
