@@ -1,0 +1,11 @@
+export const share = {
+  country: "Spain",
+  total_one: "of {{count, integer}} municipality",
+  total_other: "of {{count, integer}} municipalities",
+  previewLabel: "Map of {{name}}: {{visitedCount, integer}} of {{totalCount, integer}} visited, {{percentage}}",
+  light: "Light",
+  dark: "Dark",
+  shareImage: "Share image",
+  rendering: "Preparing the image…",
+  failed: "The image could not be shared. Try again.",
+};

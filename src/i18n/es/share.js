@@ -1,0 +1,11 @@
+export const share = {
+  country: "España",
+  total_one: "de {{count, integer}} municipio",
+  total_other: "de {{count, integer}} municipios",
+  previewLabel: "Mapa de {{name}}: {{visitedCount, integer}} de {{totalCount, integer}} visitados, {{percentage}}",
+  light: "Claro",
+  dark: "Oscuro",
+  shareImage: "Compartir imagen",
+  rendering: "Preparando la imagen…",
+  failed: "No se ha podido compartir la imagen. Inténtalo de nuevo.",
+};
