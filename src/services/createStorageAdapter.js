@@ -9,7 +9,7 @@ export function createStorageAdapter() {
 
   // Opening on first use turns a failure into a rejected read, which the app shows and can retry.
   function getInstance() {
-    instance ??= createMMKV({ ...MMKV_CONFIGURATION });
+    instance ??= createMMKV(MMKV_CONFIGURATION);
     return instance;
   }
 

@@ -53,7 +53,7 @@ function flushOutsideForeground(store, appLifecycle, flushWrites) {
   };
 }
 
-/** Resolves to `{ store, stopPersisting }`, or rejects with StoredDataError without having written anything. */
+/** Resolves to `{ store, flushWrites, stopPersisting }`, or rejects with StoredDataError without having written anything. */
 export async function createPersistedStore(services) {
   // redux-persist replaces data that it fails to read with the initial state, so it starts after a successful read.
   const storedData = await readStoredData(services.storage);
@@ -83,10 +83,12 @@ export async function createPersistedStore(services) {
     const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));
   });
 
-  const stopFlushing = flushOutsideForeground(store, services.appLifecycle, () => {
+  function flushWrites() {
     persistor.flush();
-    writeQueue.drain();
-  });
+    return writeQueue.drain();
+  }
+
+  const stopFlushing = flushOutsideForeground(store, services.appLifecycle, flushWrites);
 
   function stopPersisting() {
     stopFlushing();
@@ -95,5 +97,5 @@ export async function createPersistedStore(services) {
     return writeQueue.close();
   }
 
-  return { store, stopPersisting };
+  return { store, flushWrites, stopPersisting };
 }

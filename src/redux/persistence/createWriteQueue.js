@@ -1,4 +1,4 @@
-const RETRY_DELAY_MS = 5000;
+export const RETRY_DELAY_MS = 5000;
 
 /**
  * Runs `writeValue(key, value)` one call at a time, with the latest value of each key. A value whose write fails

@@ -1,4 +1,4 @@
-import { boolean, number, object, string } from "yup";
+import { array, boolean, number, object, string } from "yup";
 import { parseStoredJson } from "../../visits/parseStoredJson";
 import { StoredDataError } from "../../visits/StoredDataError";
 import { recordListSchema } from "../../visits/visitSchema";
@@ -17,6 +17,9 @@ const STATE_SCHEMAS = {
     lastScanAt: string().nullable(),
   }),
   sync: object({ lastSyncedAt: string().nullable(), isFileRemovalPending: boolean() }),
+  completions: object({ records: object() }),
+  recentSearches: object({ places: array(object().required()) }),
+  wikiCache: object({ entries: object() }),
 };
 
 async function readStorage(description, read) {

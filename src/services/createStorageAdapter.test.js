@@ -1,0 +1,48 @@
+import { createMMKV } from "react-native-mmkv";
+import { createStorageAdapter } from "./createStorageAdapter";
+
+// Under Jest, createMMKV returns the library's own in-memory instance and never calls the native module.
+jest.mock("react-native-nitro-modules", () => ({}));
+jest.mock("react-native-mmkv", () => ({ createMMKV: jest.fn(jest.requireActual("react-native-mmkv").createMMKV) }));
+
+test("getItem returns the value that setItem stored", async () => {
+  const storage = createStorageAdapter();
+
+  await storage.setItem("key", "Cigüeña");
+
+  expect(await storage.getItem("key")).toBe("Cigüeña");
+});
+
+test("getItem returns null for a missing key", async () => {
+  expect(await createStorageAdapter().getItem("key")).toBeNull();
+});
+
+test("getAllKeys leaves out a removed key", async () => {
+  const storage = createStorageAdapter();
+  await storage.setItem("first", "1");
+  await storage.setItem("second", "2");
+
+  await storage.removeItem("first");
+
+  expect(await storage.getAllKeys()).toEqual(["second"]);
+});
+
+test("setItem rejects where MMKV throws", async () => {
+  await expect(createStorageAdapter().setItem("", "1")).rejects.toThrow("empty key");
+});
+
+test("opens the released instance id, with recovery from a wrong checksum", async () => {
+  await createStorageAdapter().getAllKeys();
+
+  expect(createMMKV).toHaveBeenLastCalledWith({ id: "lindes", recoveryStrategy: "recover-on-error" });
+});
+
+test("a failure to open rejects one read, and the next read opens again", async () => {
+  createMMKV.mockImplementationOnce(() => {
+    throw new Error("Failed to create MMKV instance!");
+  });
+  const storage = createStorageAdapter();
+
+  await expect(storage.getAllKeys()).rejects.toThrow("Failed to create MMKV instance!");
+  await expect(storage.getAllKeys()).resolves.toEqual([]);
+});
