@@ -14,7 +14,8 @@ const TRANSFORMED_PACKAGES = [
   "gifted-charts-core",
   "immer",
   "internmap",
-  "jschardet",
+  "ensure-string",
+  "node-diff3",
   "polylabel",
   "quick-lru",
   "react-native",
@@ -60,7 +61,7 @@ module.exports = {
       displayName: "app",
       preset: "jest-expo/ios",
       testMatch: ["<rootDir>/**/*.test.js"],
-      testPathIgnorePatterns: [...NODE_TEST_DIRECTORIES, "node_modules", "test/browser"].map(
+      testPathIgnorePatterns: [...NODE_TEST_DIRECTORIES, "node_modules", "test/browser", "test/release"].map(
         (directory) => `<rootDir>/${directory}/`,
       ),
       setupFilesAfterEnv: ["<rootDir>/test/helpers/setupAppTests.js"],
@@ -76,5 +77,6 @@ module.exports = {
       testMatch: ["<rootDir>/test/browser/**/*.test.js"],
       globalSetup: "<rootDir>/test/helpers/setupBrowserTests.js",
     },
+    { ...nodeOptions, displayName: "release", testMatch: ["<rootDir>/test/release/**/*.test.js"] },
   ],
 };

@@ -1,0 +1,79 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+import { AppButton } from "./AppButton";
+import { AppText } from "./AppText";
+import { radius, spacing, useAppTheme } from "./theme";
+
+/** Asks before an action. `children` go between the message and the buttons, and stay clear of the keyboard. */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  isConfirmDisabled = false,
+  isBusy = false,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        {/* Paper's Modal is absolutely positioned and ignores its parent's padding, so it needs this inner view. */}
+        <View style={styles.layer}>
+          <Modal
+            visible={isVisible}
+            dismissable={!isBusy}
+            onDismiss={onCancel}
+            overlayAccessibilityLabel={t("common.dismissDialog")}
+            style={styles.modal}
+            contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+          >
+            <ScrollView
+              role="alertdialog"
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {message ? <AppText color="textSecondary">{message}</AppText> : null}
+              {children}
+              <View style={styles.actions}>
+                <AppButton
+                  variant="neutral"
+                  label={t("common.cancel")}
+                  disabled={isBusy}
+                  onPress={onCancel}
+                  style={styles.action}
+                />
+                <AppButton
+                  variant={isDestructive ? "danger" : "primary"}
+                  label={confirmLabel}
+                  disabled={isConfirmDisabled}
+                  isBusy={isBusy}
+                  onPress={onConfirm}
+                  style={styles.action}
+                />
+              </View>
+            </ScrollView>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: "box-none" },
+  modal: { padding: spacing.lg },
+  dialog: { width: "100%", maxWidth: 400, maxHeight: "100%", alignSelf: "center", borderRadius: radius.sheet },
+  content: { gap: spacing.md, padding: 20 },
+  actions: { flexDirection: "row", flexWrap: "wrap-reverse", gap: spacing.sm, marginTop: spacing.sm },
+  action: { flexGrow: 1, minWidth: 130, maxWidth: "100%" },
+});
