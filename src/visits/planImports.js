@@ -92,10 +92,12 @@ export function findVisitsLostToDeletion(records, visits) {
   });
 }
 
-/** Restores those of `visits` that are not visited now. */
+/** Restores the `visits` that a merge would lose to a later deletion, and merges the rest. */
 export function planBackupRestore(records, visits, now) {
-  const missingVisits = visits.filter((visit) => !isLiveRecord(records[visit.municipalityCode]));
-  return restoreVisits(records, missingVisits, now);
+  const lostVisits = findVisitsLostToDeletion(records, visits);
+  const lostCodes = new Set(lostVisits.map((visit) => visit.municipalityCode));
+  const otherVisits = visits.filter((visit) => !lostCodes.has(visit.municipalityCode));
+  return restoreVisits(records, lostVisits, now).concat(planBackupMerge(records, otherVisits));
 }
 
 /** Restores all of `visits` and unmarks every other visit. */

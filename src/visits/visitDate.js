@@ -1,11 +1,10 @@
 // A visit date is a calendar string, never an instant: "YYYY-MM-DD", "YYYY-MM", "YYYY", or null when unknown.
-import { isExists } from "date-fns/isExists";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { compareValues } from "./compareValues";
 
-const VISIT_DATE_PATTERN = /^[1-9]\d{3}(?:-(?:0[1-9]|1[0-2])(?:-(?:0[1-9]|[12]\d|3[01]))?)?$/;
-const SHORTEST_MONTH_LENGTH = 28;
+const VISIT_DATE_LENGTHS = ["YYYY", "YYYY-MM", "YYYY-MM-DD"].map((format) => format.length);
+const MIN_VISIT_DATE = "1000";
 
 /** Returns the "YYYY-MM-DD" of localDate in the device's time zone. */
 export function formatCalendarDate(localDate) {
@@ -20,9 +19,9 @@ export function parseVisitDate(visitDate) {
 /** Accepts a full date that exists in the calendar, a partial date, and null. */
 export function isValidVisitDate(value) {
   if (value === null) return true;
-  if (typeof value !== "string" || !VISIT_DATE_PATTERN.test(value)) return false;
-  const day = Number(value.slice(8));
-  return day <= SHORTEST_MONTH_LENGTH || isExists(Number(value.slice(0, 4)), Number(value.slice(5, 7)) - 1, day);
+  if (typeof value !== "string" || !VISIT_DATE_LENGTHS.includes(value.length) || value < MIN_VISIT_DATE) return false;
+  // Only a real date survives the round trip. It stays in UTC, because local dates are slow on Hermes.
+  return new Date(value).toJSON()?.startsWith(value) ?? false;
 }
 
 /** Returns whether visitDate's period starts after the local day of the Date `now`. */

@@ -32,20 +32,21 @@ function createFieldTimestampsRule(isValid) {
   return (value) => isObject(value) && isValid(value.deleted) && isValid(value.date) && isValid(value.note);
 }
 
-/** Returns `{ index, field }` for the first item that breaks `rules`; `field` is null when it is not an object. */
+/** Returns `{ index, field }` for an item that breaks `rules`; `field` is null when it is not an object. */
 function findViolation(items, rules) {
-  for (let index = 0; index < items.length; index += 1) {
-    const item = items[index];
-    if (!isObject(item)) return { index, field: null };
-    for (const field in rules) {
-      if (!rules[field](item[field])) return { index, field };
-    }
+  const nonObjectIndex = items.findIndex((item) => !isObject(item));
+  if (nonObjectIndex >= 0) return { index: nonObjectIndex, field: null };
+
+  for (const field in rules) {
+    const isValid = rules[field];
+    const index = items.findIndex((item) => !isValid(item[field]));
+    if (index >= 0) return { index, field };
   }
   return null;
 }
 
 function createListRule(rules) {
-  return (value) => Array.isArray(value) && findViolation(value, rules) === null;
+  return (value) => Array.isArray(value) && (value.length === 0 || findViolation(value, rules) === null);
 }
 
 /** The ValidationError has the type "item", a path such as `visits[3].note`, and `index` and `field` in `params`. */
