@@ -20,13 +20,14 @@ export function deleteAllData() {
     );
     dispatch(allDataDeleted());
     dispatch(wikipediaApi.util.resetApiState());
+    // Not awaited: the pending state is persisted, so a push that fails or is interrupted is repeated later.
+    dispatch(syncNow());
 
     const steps = [
       getPhotoIndex(services).clear(),
       services.photoFiles.deleteAllCopies(),
       services.photoFiles.clearImageCache(),
       services.files.clearCache(),
-      dispatch(syncNow()),
     ];
     const failure = (await Promise.allSettled(steps)).find((result) => result.status === "rejected");
     if (failure) throw failure.reason;

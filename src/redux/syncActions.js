@@ -1,5 +1,5 @@
 import { areRecordsEqual } from "../visits/compareRecords";
-import { indexRemoteVisits, mergeRemoteRecords } from "../visits/mergeRemoteRecords";
+import { indexRecords, mergeRemoteRecords } from "../visits/mergeRemoteRecords";
 import { omitLocalFields } from "../visits/visitRecord";
 import { selectIsSyncEnabled } from "./settingsSlice";
 import {
@@ -45,7 +45,7 @@ async function exchangeVisits(dispatch, getState, { syncStore, clock }) {
   if (!selectIsSyncEnabled(getState())) return { isAvailable: true };
 
   // There is no await between reading the local records and writing the merge, so no edit can be overwritten.
-  const remoteRecords = indexRemoteVisits(visits);
+  const remoteRecords = indexRecords(visits);
   const records = mergeRemoteRecords(selectVisitRecords(getState()), remoteRecords);
   if (records.length > 0) dispatch(visitsWritten({ records, cause: "sync" }));
 

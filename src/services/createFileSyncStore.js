@@ -1,14 +1,33 @@
+import { StoredDataError } from "../visits/StoredDataError";
 import { findSyncFileNames, getSyncFileName, parseSyncFile, serializeSyncFile } from "./syncFile";
 
 const INSTALLATION_ID_KEY = "installationId";
+
+// From version 3.1.1 a listing waits up to 30 s for iCloud's metadata, and a read waits for the download with no limit.
+export const CLOUD_TIMEOUT_MS = 45_000;
+
+// The library's error codes do not tell an unfinished download from a file that can never be read.
+export const MAX_DOWNLOAD_ATTEMPT_COUNT = 5;
 
 /**
  * Implements SyncStore on a react-native-cloud-storage instance. iCloud files have no conflict handling, so each
  * installation writes one file of its own and reads all of them.
  */
 export function createFileSyncStore({ cloudStorage, storage, idGenerator }) {
-  // `{ signature, visits, skipReason }` by file name, as of the last pull or push.
+  // `{ signature, visits, skipReason, failureCount }` by file name, as of the last pull or push.
   let knownFiles = new Map();
+
+  function callCloudStorage(methodName, fileName, ...otherArguments) {
+    const path = `/${fileName}`;
+    return new Promise((resolve, reject) => {
+      const call = cloudStorage[methodName](path, ...otherArguments);
+      const timer = setTimeout(
+        () => reject(new Error(`${methodName}("${path}") timed out after ${CLOUD_TIMEOUT_MS} ms`)),
+        CLOUD_TIMEOUT_MS,
+      );
+      call.finally(() => clearTimeout(timer)).then(resolve, reject);
+    });
+  }
 
   async function createOwnFileName() {
     const installationId = idGenerator.createId();
@@ -23,11 +42,11 @@ export function createFileSyncStore({ cloudStorage, storage, idGenerator }) {
 
   // The container's root always exists, so a failed listing is a real failure and never means "no files".
   async function listFileNames() {
-    return findSyncFileNames(await cloudStorage.readdir("/"));
+    return findSyncFileNames(await callCloudStorage("readdir", ""));
   }
 
   async function readSignature(fileName) {
-    const { mtimeMs, size } = await cloudStorage.stat(`/${fileName}`);
+    const { mtimeMs, size } = await callCloudStorage("stat", fileName);
     return `${mtimeMs}:${size}`;
   }
 
@@ -38,16 +57,18 @@ export function createFileSyncStore({ cloudStorage, storage, idGenerator }) {
 
   async function readSyncFile(fileName) {
     // This also requests the latest version of a downloaded file. It rejects for one that is not uploaded yet.
-    await cloudStorage.triggerSync(`/${fileName}`).catch(() => {});
+    await callCloudStorage("triggerSync", fileName).catch(() => {});
+    const knownFile = knownFiles.get(fileName);
     let signature;
     try {
       signature = await readSignature(fileName);
-      const knownFile = knownFiles.get(fileName);
-      if (knownFile?.visits && knownFile.signature === signature) return knownFile;
-      return { signature, visits: parseSyncFile(fileName, await cloudStorage.readFile(`/${fileName}`)) };
+      if (knownFile?.signature === signature) return knownFile;
+      return { signature, visits: parseSyncFile(fileName, await callCloudStorage("readFile", fileName)) };
     } catch (error) {
-      const skipReason = error.reason ?? (error.code === "ERR_FILE_NOT_FOUND" ? "notDownloaded" : "readFailed");
-      return { signature, skipReason };
+      if (error instanceof StoredDataError) return { signature, skipReason: error.reason };
+
+      const failureCount = (knownFile?.failureCount ?? 0) + 1;
+      return { failureCount, skipReason: failureCount > MAX_DOWNLOAD_ATTEMPT_COUNT ? "readFailed" : "notDownloaded" };
     }
   }
 
@@ -55,11 +76,12 @@ export function createFileSyncStore({ cloudStorage, storage, idGenerator }) {
   async function getWritableFileName() {
     const fileName = await getOwnFileName();
     if (!(await listFileNames()).includes(fileName)) return fileName;
-    if (!(await isUnchangedSincePull(fileName))) {
-      throw new Error(`Sync file "${fileName}" must be pulled before it is overwritten`);
-    }
+
     // An unreadable file is left as it is, and this installation continues under a new id.
-    return knownFiles.get(fileName).skipReason ? createOwnFileName() : fileName;
+    const skipReason = knownFiles.get(fileName)?.skipReason;
+    if (skipReason && skipReason !== "notDownloaded") return createOwnFileName();
+    if (await isUnchangedSincePull(fileName)) return fileName;
+    throw new Error(`Sync file "${fileName}" must be pulled before it is overwritten`);
   }
 
   return {
@@ -82,7 +104,7 @@ export function createFileSyncStore({ cloudStorage, storage, idGenerator }) {
 
     async pushVisits(visits) {
       const fileName = await getWritableFileName();
-      await cloudStorage.writeFile(`/${fileName}`, serializeSyncFile(visits));
+      await callCloudStorage("writeFile", fileName, serializeSyncFile(visits));
       knownFiles.set(fileName, { signature: await readSignature(fileName), visits });
     },
 
@@ -93,7 +115,7 @@ export function createFileSyncStore({ cloudStorage, storage, idGenerator }) {
       for (const fileName of otherFileNames) {
         const skipReason = knownFiles.get(fileName)?.skipReason;
         const isRemovable = (!skipReason || skipReason === "corrupt") && (await isUnchangedSincePull(fileName));
-        if (isRemovable) await cloudStorage.unlink(`/${fileName}`);
+        if (isRemovable) await callCloudStorage("unlink", fileName);
         else remainingCount += 1;
       }
       return { remainingCount };

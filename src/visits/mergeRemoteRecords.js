@@ -3,16 +3,25 @@ import { mergeVisit } from "./mergeVisit";
 import { supersedeField, supersedePhoto, upsertPhotos } from "./stampRecord";
 import { findPhoto, getLivePhotos, isBlankRecord, normalizeVisit, omitLocalFields } from "./visitRecord";
 
-/** Converts visits from another device or from a file to a Map of one record per municipality code. */
-export function indexRemoteVisits(visits) {
-  const remoteRecords = new Map();
-  for (const visit of visits) {
-    const record = normalizeVisit(omitLocalFields(visit));
-    const otherRecord = remoteRecords.get(record.municipalityCode);
+/** Local photo fields from another device or from a file mean nothing here. */
+function normalizeRemoteVisit(visit) {
+  return normalizeVisit(omitLocalFields(visit));
+}
+
+/** Returns a Map by municipality code, in which all of `records` with one code are merged. */
+export function indexRecords(records) {
+  const recordsByCode = new Map();
+  records.forEach((record) => {
+    const otherRecord = recordsByCode.get(record.municipalityCode);
     const needsMerge = otherRecord && !areRecordsEqual(otherRecord, record);
-    remoteRecords.set(record.municipalityCode, needsMerge ? mergeVisit(otherRecord, record) : record);
-  }
-  return remoteRecords;
+    recordsByCode.set(record.municipalityCode, needsMerge ? mergeVisit(otherRecord, record) : record);
+  });
+  return recordsByCode;
+}
+
+/** Like indexRecords, for the visits of a file, which may lack fields. */
+export function indexRemoteVisits(visits) {
+  return indexRecords(visits.map(normalizeRemoteVisit));
 }
 
 /** Restamps the non-empty fields of `liveRecord` above those that a tombstone contributed to `mergedRecord`. */
@@ -41,9 +50,9 @@ export function mergeRemoteRecords(records, remoteRecords) {
   remoteRecords.forEach((remoteRecord, municipalityCode) => {
     const localRecord = records[municipalityCode];
     if (!localRecord) {
-      changedRecords.push(remoteRecord);
+      changedRecords.push(normalizeRemoteVisit(remoteRecord));
     } else if (!areRecordsEqual(localRecord, remoteRecord)) {
-      const mergedRecord = mergeRemoteRecord(localRecord, remoteRecord);
+      const mergedRecord = mergeRemoteRecord(localRecord, normalizeRemoteVisit(remoteRecord));
       if (!areRecordsEqual(localRecord, mergedRecord)) changedRecords.push(mergedRecord);
     }
   });
