@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { AppIcon } from "./AppIcon";
 import { AppText } from "./AppText";
-import { DISABLED_OPACITY, spacing, useAppTheme } from "./theme";
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, spacing, useAppTheme } from "./theme";
 
 /**
  * One row of a Card or a CardListItem. `icon` is an icon name; `leading`, `trailing` and `children` (below the
@@ -15,11 +15,14 @@ export function ListRow({
   trailing,
   children,
   hasChevron = false,
+  isCompact = false,
   isDestructive = false,
   disabled = false,
+  style,
   ...rowProps
 }) {
   const { colors } = useAppTheme();
+  const rowStyle = [styles.row, isCompact && styles.compact, style];
   const content = (
     <>
       {icon ? <AppIcon name={icon} color={isDestructive ? "danger" : "textSecondary"} /> : leading}
@@ -41,7 +44,7 @@ export function ListRow({
 
   if (!rowProps.onPress) {
     return (
-      <View style={styles.row} {...rowProps}>
+      <View style={rowStyle} {...rowProps}>
         {content}
       </View>
     );
@@ -50,7 +53,7 @@ export function ListRow({
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.fill }, disabled && styles.disabled]}
+      style={({ pressed }) => [rowStyle, pressed && { backgroundColor: colors.fill }, disabled && styles.disabled]}
       {...rowProps}
     >
       {content}
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  compact: { minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.sm },
   text: { flex: 1, gap: 1 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { getLocales } from "expo-localization";
 import { App } from "../app/App";
+import { addStyleSheet } from "./browser/addStyleSheet";
 import { emulateTextScale } from "./browser/emulateTextScale";
 import { createInteractiveServices } from "./createInteractiveServices";
 import { scenarios } from "./scenarios";
@@ -14,6 +15,10 @@ const scenario = scenarios[scenarioName];
 
 if (scenarioName && !scenario) {
   throw new Error(`Unknown scenario "${scenarioName}". Expected one of: ${Object.keys(scenarios).join(", ")}`);
+}
+if (globalThis.document) {
+  // As on iOS, a multiline field grows with its text, and a field has no focus ring.
+  addStyleSheet("textarea { field-sizing: content } input, textarea { outline: none }");
 }
 if (query.has("textScale")) {
   emulateTextScale(Number(query.get("textScale")));

@@ -1,4 +1,5 @@
 import { Dimensions } from "react-native";
+import { addStyleSheet } from "./addStyleSheet";
 
 /** react-native-web drops the font scaling props, so they are read from the element's React owner chain. */
 function getMaximumScale(element) {
@@ -38,9 +39,8 @@ export function emulateTextScale(textScale) {
   const getDimensions = Dimensions.get;
   Dimensions.get = (dimension) => Object.assign(getDimensions(dimension), { fontScale: textScale });
 
-  const style = document.createElement("style");
-  style.textContent =
-    "[data-scaled-text] { font-size: var(--font-size) !important; line-height: var(--line-height) !important; }";
-  document.head.append(style);
+  addStyleSheet(
+    "[data-scaled-text] { font-size: var(--font-size) !important; line-height: var(--line-height) !important; }",
+  );
   new MutationObserver(() => scaleTextElements(textScale)).observe(document.body, { childList: true, subtree: true });
 }

@@ -19,3 +19,6 @@ jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: ()
 
 // Where Node's Buffer exists, @exodus/bytes assumes a complete TextDecoder, but jest-expo installs Expo's UTF-8-only one.
 globalThis.TextDecoder = require("node:util").TextDecoder;
+
+// The test renderer has no native view tags, and the bottom sheet warns when its scroll view lacks one.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));

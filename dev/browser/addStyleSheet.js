@@ -1,0 +1,5 @@
+export function addStyleSheet(cssText) {
+  const style = document.createElement("style");
+  style.textContent = cssText;
+  document.head.append(style);
+}
