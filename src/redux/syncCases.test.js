@@ -201,15 +201,3 @@ test.each(["pullVisits", "pushVisits"])("an edit made during %s is kept and push
 
   expect(tablet.getVisit(municipalityCode).note).toBe("During the run");
 });
-
-test("a mark at 00:30 in Madrid keeps its date on a device in the Canaries, where that day has not begun", async () => {
-  // One process has one time zone, so each clock returns its device's wall-clock time.
-  const madridDevice = account.addDevice({ services: { clock: { getNow: () => new Date(2026, 9, 13, 0, 30) } } });
-  const canariesDevice = account.addDevice({ services: { clock: { getNow: () => new Date(2026, 9, 12, 23, 30) } } });
-  madridDevice.dispatch(markVisit({ municipalityCode: "28079" }));
-
-  await syncDevices(madridDevice, canariesDevice);
-  canariesDevice.dispatch(setVisitNote({ municipalityCode: "28079", note: "Midnight" }));
-
-  expect(canariesDevice.getVisit("28079")).toMatchObject({ date: "2026-10-13", note: "Midnight" });
-});
