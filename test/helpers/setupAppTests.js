@@ -22,3 +22,6 @@ globalThis.TextDecoder = require("node:util").TextDecoder;
 
 // The test renderer has no native view tags, and the bottom sheet warns when its scroll view lacks one.
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
+// Metro loads the bottom sheet's source. In its CommonJS build, worklets capture and so load all of react-native.
+jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/src"));
