@@ -71,7 +71,7 @@ function sortByPopulation(places) {
 }
 
 /** Returns whether entityName only repeats municipalityName, as "Donostia" does in "Donostia/San Sebastián". */
-function isFormOfName(entityName, municipalityName) {
+export function isFormOfName(entityName, municipalityName) {
   const municipalityKeys = getNameForms(municipalityName).map(getNameKey);
   return entityName.split("/").every((half) => municipalityKeys.includes(getNameKey(half)));
 }

@@ -44,7 +44,7 @@ function getPlaceKind(placeType) {
 }
 
 /**
- * Adds to recordOffsets (a Set) the places in keyTable whose line contains substring and matches the optional
+ * Adds to recordOffsets (a Set) the places in keyTable whose line contains substring and matches
  * linePattern, in table order, until the set has maximumCount members.
  */
 export function collectRecordOffsets({ keyTable, substring, linePattern, maximumCount }, recordOffsets) {
@@ -55,7 +55,7 @@ export function collectRecordOffsets({ keyTable, substring, linePattern, maximum
 
     lineEnd = keyTable.indexOf(LINE_SEPARATOR, matchIndex);
     const line = keyTable.slice(keyTable.lastIndexOf(LINE_SEPARATOR, matchIndex) + 1, lineEnd);
-    if (!linePattern || linePattern.test(line)) {
+    if (linePattern.test(line)) {
       recordOffsets.add(Number(line.slice(line.lastIndexOf(FIELD_SEPARATOR) + 1)));
     }
   }

@@ -34,10 +34,18 @@ function buildRankingTiers(placeIndex, words) {
   const queryKey = encodeSearchKey(words);
   const wordKeys = words.map((word) => encodeSearchKey([word]));
 
-  const exactMatch = { substring: FIELD_SEPARATOR + queryKey + FIELD_SEPARATOR, maximumCount: Infinity };
-  const namePrefixMatch = { substring: FIELD_SEPARATOR + queryKey, maximumCount: RESULT_LIMIT };
+  // Only the lines that contain `substring` are tested against `linePattern`, so the rarer it is, the faster the scan.
+  const exactMatch = {
+    substring: queryKey + FIELD_SEPARATOR,
+    linePattern: new RegExp(`[${FIELD_SEPARATOR}]${queryKey}[${FIELD_SEPARATOR}]`),
+    maximumCount: Infinity,
+  };
+  const namePrefixMatch = {
+    substring: queryKey,
+    linePattern: new RegExp(`[${FIELD_SEPARATOR}]${queryKey}`),
+    maximumCount: RESULT_LIMIT,
+  };
   const wordPrefixMatch = {
-    // The longest word tends to occur in the fewest lines, and only those lines are tested against the pattern.
     substring: wordKeys.reduce((longest, wordKey) => (wordKey.length >= longest.length ? wordKey : longest)),
     linePattern: new RegExp(wordKeys.join(`[^${FIELD_SEPARATOR}]*`)),
     maximumCount: RESULT_LIMIT,

@@ -1,0 +1,32 @@
+export const search = {
+  fieldLabel: "Search places",
+  placeholder: "Place or postal code",
+  showKeyboard: "Show keyboard",
+  clearQuery: "Clear text",
+  recent: "Recent",
+  clearRecent: "Clear",
+  clearRecentLabel: "Clear recent places",
+  examples: {
+    title: "Try searching for",
+    municipality: "A municipality",
+    entity: "A town, village or hamlet",
+    postcode: "A postal code",
+    formerName: "A former or local name",
+  },
+  placeTypes: {
+    municipality: "Municipality",
+    territory: "Territory",
+    town: "Town in {{municipality}}",
+    village: "Village in {{municipality}}",
+    hamlet: "Hamlet in {{municipality}}",
+    parish: "Parish in {{municipality}}",
+    district: "District of {{municipality}}",
+    postcode: "Postal code",
+  },
+  rowHint: "Shows it on the map",
+  sharedPostcode: "{{count, integer}} municipalities share this code",
+  empty: {
+    title: "No places found",
+    message: "Check the spelling, or try a nearby village or a postal code.",
+  },
+};

@@ -1,0 +1,32 @@
+export const search = {
+  fieldLabel: "Buscar lugares",
+  placeholder: "Lugar o código postal",
+  showKeyboard: "Mostrar el teclado",
+  clearQuery: "Borrar el texto",
+  recent: "Recientes",
+  clearRecent: "Borrar",
+  clearRecentLabel: "Borrar los lugares recientes",
+  examples: {
+    title: "Prueba a buscar",
+    municipality: "Un municipio",
+    entity: "Un pueblo o una aldea",
+    postcode: "Un código postal",
+    formerName: "Un nombre antiguo o local",
+  },
+  placeTypes: {
+    municipality: "Municipio",
+    territory: "Territorio",
+    town: "Localidad en {{municipality}}",
+    village: "Pueblo en {{municipality}}",
+    hamlet: "Aldea en {{municipality}}",
+    parish: "Parroquia en {{municipality}}",
+    district: "Distrito en {{municipality}}",
+    postcode: "Código postal",
+  },
+  rowHint: "Lo muestra en el mapa",
+  sharedPostcode: "{{count, integer}} municipios comparten este código",
+  empty: {
+    title: "No hay resultados",
+    message: "Revisa cómo lo has escrito, o prueba con un pueblo cercano o un código postal.",
+  },
+};
