@@ -46,7 +46,11 @@ export const detailScenarios = {
   "detail-partial-date-picker": { ...buildDetailScenario({ visit: { date: "1998-08" } }), play: openDatePicker },
   "detail-note-near-limit": {
     ...buildDetailScenario({ visit: { note: LONG_NOTE } }),
-    play: async ({ screen, user, t }) => user.click(await screen.findByLabelText(t("detail.note.label"))),
+    async play({ screen, user, t }) {
+      await user.click(await screen.findByLabelText(t("detail.note.label")));
+      const counter = await screen.findByText(/\/ 2.?000$/);
+      counter.scrollIntoView({ block: "center" });
+    },
   },
   "detail-unmark-dialog": {
     ...buildDetailScenario({ visit: TWO_PHOTO_VISIT }),

@@ -40,25 +40,35 @@ export function startPhotoCopyCleanup(store, { appLifecycle }) {
     }, COPY_CLEANUP_DELAY_MS);
   }
 
-  const removeWriteListener = store.dispatch(
-    addListener({
-      predicate: (action) =>
-        visitsWritten.match(action) && action.payload.records.some(({ photos }) => photos.some(hasObsoleteCopy)),
-      effect: scheduleCleanup,
-    }),
-  );
+  function handleWrite({ payload: { records, cause } }) {
+    if (!records.some(({ photos }) => photos.some(hasObsoleteCopy))) {
+      return;
+    }
+    if (cause === "restore") {
+      // The Undo of a backup import has no time limit, so its copies stay until the next launch.
+      stopCleanup();
+    } else {
+      scheduleCleanup();
+    }
+  }
+
   // A toast's countdown pauses outside the foreground, so this one stops too and then restarts.
-  const unsubscribeFromLifecycle = appLifecycle.subscribe((appState) => {
+  function handleAppStateChange(appState) {
     clearTimeout(cleanupTimer);
     if (appState === "active" && cleanupTimer !== null) {
       scheduleCleanup();
     }
-  });
-  store.dispatch(deleteObsoleteCopies);
+  }
 
-  return function stopPhotoCopyCleanup() {
+  const removeWriteListener = store.dispatch(addListener({ actionCreator: visitsWritten, effect: handleWrite }));
+  const unsubscribeFromLifecycle = appLifecycle.subscribe(handleAppStateChange);
+
+  function stopCleanup() {
     clearTimeout(cleanupTimer);
     removeWriteListener();
     unsubscribeFromLifecycle();
-  };
+  }
+
+  store.dispatch(deleteObsoleteCopies);
+  return stopCleanup;
 }

@@ -30,5 +30,5 @@ export function FactTiles({ municipality }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: "28%", gap: spacing.xs, padding: spacing.md },
+  tile: { flexGrow: 1, minWidth: "31%", gap: spacing.xs, padding: spacing.md },
 });

@@ -39,5 +39,5 @@ export function PhotoViewerScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: darkTheme.colors.scrim },
+  screen: { flex: 1, backgroundColor: darkTheme.colors.mapBackground },
 });

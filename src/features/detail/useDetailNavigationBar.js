@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { AppButton } from "../../../components/AppButton";
 import { IconAction } from "../../../components/IconAction";
 
 /** The bar's button shows the municipality on the map or, while the note has focus, closes the keyboard. */
@@ -16,7 +15,7 @@ export function useDetailNavigationBar({ municipalityCode, title, backgroundColo
       headerStyle: { backgroundColor },
       headerRight: () =>
         isEditing ? (
-          <AppButton isCompact variant="text" label={t("common.done")} onPress={Keyboard.dismiss} />
+          <IconAction icon="check-bold" label={t("common.done")} onPress={Keyboard.dismiss} />
         ) : (
           <IconAction
             icon="map-outline"

@@ -26,7 +26,7 @@ export const detail = {
   unmark: {
     action: "Unmark",
     title: "Unmark {{name}}?",
-    message: "Its date, note and photos leave Lindes. Your photo library isn’t changed.",
+    message: "This removes the visit with its date, note and photos. Your photo library isn’t changed.",
     done: "{{name}} unmarked",
   },
   photos: {
@@ -50,6 +50,10 @@ export const detail = {
       label: "Not on this device",
       title: "Not on this device",
       message: "It appears once it reaches this device’s library. Removing it also removes it on your synced devices.",
+    },
+    loadFailed: {
+      title: "This photo couldn’t be loaded",
+      message: "It may only be in iCloud. Check your connection and open it again.",
     },
     noAccess: {
       label: "No access",
@@ -75,7 +79,7 @@ export const detail = {
     loading: "Loading the summary",
     offline: "Not available offline",
     offlineHint: "Connect to read about this place.",
-    cachedHint: "Showing the summary saved on {{date}}.",
+    cachedHint: "Summary saved on {{date}}.",
     noArticle: "There is no article about this place.",
     image: "Picture from the article about {{name}}",
     readArticle: "Read article",

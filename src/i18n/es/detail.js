@@ -26,7 +26,7 @@ export const detail = {
   unmark: {
     action: "Desmarcar",
     title: "¿Desmarcar {{name}}?",
-    message: "Su fecha, su nota y sus fotos se quitan de Lindes. Tu fototeca no cambia.",
+    message: "Se quitará la visita con su fecha, su nota y sus fotos. Tu fototeca no cambia.",
     done: "Has desmarcado {{name}}",
   },
   photos: {
@@ -52,6 +52,10 @@ export const detail = {
       message:
         "Aparecerá cuando llegue a la fototeca de este dispositivo. Si la quitas, también se quita en tus dispositivos sincronizados.",
     },
+    loadFailed: {
+      title: "No se ha podido cargar esta foto",
+      message: "Puede que solo esté en iCloud. Comprueba la conexión y vuelve a abrirla.",
+    },
     noAccess: {
       label: "Sin acceso",
       title: "Lindes no puede abrir esta foto",
@@ -76,7 +80,7 @@ export const detail = {
     loading: "Cargando el resumen",
     offline: "No disponible sin conexión",
     offlineHint: "Conéctate para leer sobre este lugar.",
-    cachedHint: "Este es el resumen guardado el {{date}}.",
+    cachedHint: "Resumen guardado el {{date}}.",
     noArticle: "No hay ningún artículo sobre este lugar.",
     image: "Imagen del artículo sobre {{name}}",
     readArticle: "Leer artículo",

@@ -21,14 +21,17 @@ const MIN_TILE_SIZE = 76;
 // The grid has up to six tiles, five photos and the add button, so each of these counts fills its rows.
 const COLUMN_COUNTS = [6, 3, 2];
 
-function useTileSize() {
+function useGridLayout() {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = width - 2 * (useContentStyle().paddingHorizontal + CARD_INSET);
-  const sizes = COLUMN_COUNTS.map((count) => Math.floor((gridWidth - (count - 1) * spacing.sm) / count));
-  return sizes.find((size) => size >= MIN_TILE_SIZE * fontScale) ?? sizes.at(-1);
+  const layouts = COLUMN_COUNTS.map((columnCount) => ({
+    columnCount,
+    tileSize: Math.floor((gridWidth - (columnCount - 1) * spacing.sm) / columnCount),
+  }));
+  return layouts.find(({ tileSize }) => tileSize >= MIN_TILE_SIZE * fontScale) ?? layouts.at(-1);
 }
 
-function AddPhotoTile({ size, isFull, isBusy, onPress }) {
+function AddPhotoTile({ isFull, isBusy, onPress, style }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const color = isFull ? "textMuted" : "primary";
@@ -41,7 +44,7 @@ function AddPhotoTile({ size, isFull, isBusy, onPress }) {
       onPress={onPress}
       style={[
         styles.addTile,
-        { width: size, minHeight: size },
+        style,
         { backgroundColor: isFull ? colors.background : colors.primarySoft, borderColor: `${colors[color]}66` },
       ]}
     >
@@ -71,12 +74,13 @@ function PendingPhotoTile({ size }) {
 export function PhotosSection({ municipalityCode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tileSize = useTileSize();
+  const { columnCount, tileSize } = useGridLayout();
   const photos = useSelector((state) => selectVisitPhotos(state, municipalityCode));
   const { pendingSources, isPicking, freeSlotCount, attachFromPicker, attachSuggestion } = usePhotoAttachment(
     municipalityCode,
     photos.length,
   );
+  const isLastRowFull = (photos.length + pendingSources.length) % columnCount === 0;
 
   return (
     <Card isPadded={false}>
@@ -98,7 +102,12 @@ export function PhotosSection({ municipalityCode }) {
         {pendingSources.map(({ uri }) => (
           <PendingPhotoTile key={uri} size={tileSize} />
         ))}
-        <AddPhotoTile size={tileSize} isFull={freeSlotCount === 0} isBusy={isPicking} onPress={attachFromPicker} />
+        <AddPhotoTile
+          isFull={freeSlotCount === 0}
+          isBusy={isPicking}
+          onPress={attachFromPicker}
+          style={isLastRowFull ? styles.fullWidthTile : { width: tileSize, minHeight: tileSize }}
+        />
       </View>
       <PhotoSuggestions
         municipalityCode={municipalityCode}
@@ -114,5 +123,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", justifyContent: "space-between", padding: spacing.lg, paddingBottom: spacing.md },
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
   addTile: { gap: 2, padding: spacing.xs, borderWidth: 1, borderStyle: "dashed" },
+  fullWidthTile: { width: "100%", minHeight: MIN_TILE_SIZE },
   addLabel: { textAlign: "center" },
 });

@@ -1,6 +1,7 @@
-/** The icon of each photo source status that has no image to show. */
+/** The icon of each reason for which a photo has no image to show. */
 export const UNAVAILABLE_PHOTO_ICONS = {
   deleted: "image-off-outline",
   notOnDevice: "tablet-cellphone",
   noAccess: "lock-outline",
+  loadFailed: "cloud-off-outline",
 };

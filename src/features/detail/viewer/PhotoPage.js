@@ -12,7 +12,9 @@ export function PhotoPage({ municipalityCode, photo }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { width, height } = useWindowDimensions();
-  const { uri, status } = useVisitPhotoSource(municipalityCode, photo);
+  const { uri, status: sourceStatus } = useVisitPhotoSource(municipalityCode, photo);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const status = hasLoadFailed ? "loadFailed" : sourceStatus;
   // The gallery derives its pan bounds from the size of this view, so the view must match the image.
   const [aspectRatio, setAspectRatio] = useState(null);
 
@@ -36,10 +38,11 @@ export function PhotoPage({ municipalityCode, photo }) {
       accessibilityIgnoresInvertColors
       source={{ uri }}
       allowDownscaling={false}
-      // A ph:// image is cached under its URI at the size of the first request, which is the thumbnail's.
+      // Every source is already on the device.
       cachePolicy="none"
       contentFit="contain"
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      onError={() => setHasLoadFailed(true)}
       style={aspectRatio ? fitContainer(aspectRatio, { width, height }) : { width, height }}
     />
   );

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppButton } from "../../../../components/AppButton";
 import { AppText } from "../../../../components/AppText";
 import { IconAction } from "../../../../components/IconAction";
-import { MIN_TOUCH_SIZE, spacing, useAppTheme } from "../../../../components/theme";
+import { darkTheme, MIN_TOUCH_SIZE, spacing } from "../../../../components/theme";
 import { useContentStyle } from "../../../../components/useContentStyle";
 import { useFormatters } from "../../../i18n/useFormatters";
 
@@ -14,16 +14,12 @@ const INDEX_OFFSETS_BY_ACTION = { increment: 1, decrement: -1 };
 /** VoiceOver users change the photo by adjusting the title. */
 export function ViewerTopBar({ photo, index, photoCount, onIndexChange, onClose }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const { formatDateTime } = useFormatters();
   const { top, left, right } = useSafeAreaInsets();
   const position = t("detail.photos.position", { position: index + 1, total: photoCount });
   return (
     <View
-      style={[
-        styles.topBar,
-        { backgroundColor: colors.backdrop, paddingTop: top, paddingHorizontal: spacing.xs + Math.max(left, right) },
-      ]}
+      style={[styles.bar, styles.topBar, { paddingTop: top, paddingHorizontal: spacing.xs + Math.max(left, right) }]}
     >
       <IconAction icon="close" color="text" label={t("common.close")} onPress={onClose} />
       <View
@@ -48,10 +44,9 @@ export function ViewerTopBar({ photo, index, photoCount, onIndexChange, onClose 
 
 export function ViewerBottomBar({ isFirst, onMakeFirst, onRemove }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const contentStyle = useContentStyle({ maxWidth: MAX_ACTIONS_WIDTH });
   return (
-    <View style={[styles.bottomBar, contentStyle, { backgroundColor: colors.backdrop }]}>
+    <View style={[styles.bar, styles.bottomBar, contentStyle]}>
       <AppButton
         isCompact
         variant="neutral"
@@ -67,23 +62,23 @@ export function ViewerBottomBar({ isFirst, onMakeFirst, onRemove }) {
         icon="trash-can-outline"
         label={t("detail.photos.remove")}
         onPress={onRemove}
-        style={[styles.action, { backgroundColor: colors.dangerSoft }]}
+        style={[styles.action, styles.removeAction]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  topBar: { position: "absolute", top: 0, left: 0, right: 0, flexDirection: "row", alignItems: "center" },
-  title: { flex: 1, alignItems: "center", marginRight: MIN_TOUCH_SIZE, paddingVertical: spacing.sm },
-  bottomBar: {
+  bar: {
     position: "absolute",
-    bottom: 0,
     left: 0,
     right: 0,
     flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.sm,
+    backgroundColor: `${darkTheme.colors.mapBackground}cc`,
   },
+  topBar: { top: 0, alignItems: "center" },
+  title: { flex: 1, alignItems: "center", marginRight: MIN_TOUCH_SIZE, paddingVertical: spacing.sm },
+  bottomBar: { bottom: 0, flexWrap: "wrap", gap: spacing.sm },
   action: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
+  removeAction: { backgroundColor: darkTheme.colors.dangerSoft },
 });

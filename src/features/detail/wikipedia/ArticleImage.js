@@ -32,7 +32,7 @@ export function ArticleImage({ url, fetchedAt, label }) {
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.tile, overflow: "hidden" },
-  photograph: { aspectRatio: 2 },
+  photograph: { aspectRatio: 16 / 9 },
   drawing: { height: 140, padding: spacing.lg },
   image: { flex: 1 },
 });

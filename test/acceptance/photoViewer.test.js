@@ -1,0 +1,62 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { PATONES_PHOTOS } from "../../dev/buildDetailScenario";
+import { getLivePhotos } from "../../src/visits/visitRecord";
+import { renderDetail } from "../helpers/renderDetail";
+
+const [FIRST_ID, SECOND_ID, THIRD_ID] = PATONES_PHOTOS.map(({ id }) => id);
+
+async function openPhoto(position, photoCount) {
+  const app = await renderDetail({ visit: { photos: PATONES_PHOTOS.slice(0, photoCount) } });
+  await app.pressButton(`Photo ${position} of ${photoCount}`);
+  const readPhotoIds = async () => getLivePhotos(await app.readStoredVisit()).map(({ id }) => id);
+  return { ...app, readPhotoIds };
+}
+
+test("opens on the tapped photo", async () => {
+  await openPhoto(2, 3);
+
+  expect(screen.getByText("Photo 2 of 3")).toBeOnTheScreen();
+});
+
+test("VoiceOver's increment action shows the next photo", async () => {
+  await openPhoto(2, 3);
+
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+
+  expect(await screen.findByText("Photo 3 of 3")).toBeOnTheScreen();
+});
+
+test("Make first moves the shown photo to the front", async () => {
+  const { pressButton, readPhotoIds } = await openPhoto(3, 3);
+
+  await pressButton("Make first");
+
+  expect(await readPhotoIds()).toEqual([THIRD_ID, FIRST_ID, SECOND_ID]);
+  expect(screen.getByText("Photo 1 of 3")).toBeOnTheScreen();
+});
+
+test("Remove removes the shown photo and shows the next one", async () => {
+  const { pressButton, readPhotoIds } = await openPhoto(2, 3);
+
+  await pressButton("Remove");
+
+  expect(await readPhotoIds()).toEqual([FIRST_ID, THIRD_ID]);
+  expect(screen.getByText("Photo 2 of 2")).toBeOnTheScreen();
+});
+
+test("Undo returns a removed photo to its position", async () => {
+  const { pressButton, readPhotoIds } = await openPhoto(2, 3);
+  await pressButton("Remove");
+
+  await pressButton("Undo");
+
+  expect(await readPhotoIds()).toEqual([FIRST_ID, SECOND_ID, THIRD_ID]);
+});
+
+test.each(["Close", "Remove"])("%s on the only photo returns to Detail", async (buttonName) => {
+  const { pressButton } = await openPhoto(1, 1);
+
+  await pressButton(buttonName);
+
+  expect(screen.getByRole("button", { name: "Add photo" })).toBeOnTheScreen();
+});
