@@ -4,17 +4,16 @@ const HOUR_MS = 60 * MINUTE_MS;
 // Each stop is [municipalityCode, date, photoCount].
 const TRIP_STOPS = [
   ["44009", "2021-04-03", 64],
-  ["44216", "2021-04-04", 22],
   ["16078", "2021-04-05", 41],
   ["28107", "2021-10-17", 9],
+  ["38015", "2022-02-26", 24],
+  ["38026", "2022-02-27", 88],
+  ["38023", "2022-03-01", 31],
   ["29084", "2022-08-17", 28],
   ["11034", "2022-08-18", 12],
   ["11019", "2022-08-19", 17],
   ["11039", "2022-08-21", 36],
   ["11035", "2022-08-23", 53],
-  ["38023", "2022-09-03", 31],
-  ["38026", "2022-09-04", 88],
-  ["38015", "2022-09-06", 24],
   ["45168", "2023-03-11", 47],
   ["45053", "2023-03-12", 18],
   ["33036", "2023-07-22", 44],
@@ -39,10 +38,11 @@ const TRIP_STOPS = [
 
 // Municipalities under the route from Madrid to Tenerife, with the time at which the aircraft passes over each.
 const FLIGHT_STOPS = [
-  ["45165", "2022-09-02T09:14:00Z"],
-  ["10087", "2022-09-02T09:20:00Z"],
+  ["45165", "2022-02-25T09:14:00Z"],
+  ["10087", "2022-02-25T09:20:00Z"],
 ];
 
+const COASTAL_CODES = ["11035", "17032", "20036", "20069", "27051", "33036", "38015", "39024"];
 const HOME_CODE = "28079";
 const LISBON = { latitude: 38.7139, longitude: -9.1334 };
 
@@ -54,6 +54,7 @@ export function buildAsset(dataset, { municipalityCode, time, ...overrides }) {
     creationTime,
     location: dataset.getMunicipality(municipalityCode).labelPoint,
     municipalityCode,
+    isCoastal: COASTAL_CODES.includes(municipalityCode),
     ...overrides,
   };
 }

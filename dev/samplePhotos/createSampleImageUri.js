@@ -1,5 +1,5 @@
 import { createSeededRandom } from "../createSeededRandom";
-import { drawRidge, IMAGE_HEIGHT, IMAGE_WIDTH, SCENES } from "./scenes";
+import { drawCoast, drawRidge, IMAGE_HEIGHT, IMAGE_WIDTH, INLAND_SCENES } from "./scenes";
 
 // `land` runs from the farthest layer to the nearest.
 const PALETTES = [
@@ -27,10 +27,10 @@ function drawSky({ sky, sun }, getRandom) {
 }
 
 /** Returns a data URI of a drawn 4:3 landscape. The same seed, a number or a string, gives the same image. */
-export function createSampleImageUri(seed) {
+export function createSampleImageUri(seed, { isCoastal = false } = {}) {
   const getRandom = createSeededRandom(hashText(String(seed)));
   const palette = PALETTES[Math.floor(getRandom() * PALETTES.length)];
-  const drawScene = SCENES[Math.floor(getRandom() * SCENES.length)];
+  const drawScene = isCoastal ? drawCoast : INLAND_SCENES[Math.floor(getRandom() * INLAND_SCENES.length)];
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_WIDTH}" height="${IMAGE_HEIGHT}" viewBox="0 0 ${IMAGE_WIDTH} ${IMAGE_HEIGHT}">
     ${drawSky(palette, getRandom)}${drawRidge(palette.land[0], 340, 110, getRandom)}${drawScene(palette, getRandom)}</svg>`;
   return `data:image/svg+xml;base64,${btoa(svg)}`;

@@ -59,7 +59,7 @@ function drawWaves(topY, getRandom) {
   return `<path d="${lines}" stroke="#fff" stroke-width="5" stroke-linecap="round" opacity=".3"/>`;
 }
 
-function drawCoast({ land, sea, sun }, getRandom) {
+export function drawCoast({ land, sea, sun }, getRandom) {
   const lighthouse = `<path d="M-28 20-17-140h34L28 20z" fill="${WALL_COLOR}"/><path d="M-13-168h26v28h-26z" fill="${sun}"/>
     <path d="M-24-40l2-30h44l2 30zM-26-146h52v12h-52zM-21-166 0-190l21 24z" fill="${ROOF_COLOR}"/>`;
   const boat = `<path d="M0-12V-100L52-12zM-8-12V-78L-42-12z" fill="${WALL_COLOR}"/><path d="M-48-4H56L38 14H-32z" fill="${ROOF_COLOR}"/>`;
@@ -92,5 +92,5 @@ function drawCastle({ land }, getRandom) {
     <ellipse cx="400" cy="660" rx="520" ry="275" fill="${land[2]}"/>${drawForeground(land[3], getRandom)}`;
 }
 
-/** Each takes `(palette, getRandom)` and returns the SVG markup in front of the horizon. */
-export const SCENES = [drawMountains, drawVillage, drawCoast, drawWindmills, drawCastle];
+/** A scene takes `(palette, getRandom)` and returns the SVG markup in front of the horizon. */
+export const INLAND_SCENES = [drawMountains, drawVillage, drawWindmills, drawCastle];

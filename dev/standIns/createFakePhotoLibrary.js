@@ -103,7 +103,7 @@ export function createFakePhotoLibrary(options = {}, { dataset } = {}) {
 
     findAssetIdByCreationTime: async (creationTimeMs) => findClosestAssetId(getSortedAssets(), creationTimeMs),
 
-    getAssetUri: createSampleImageUri,
+    getAssetUri: (assetId) => createSampleImageUri(assetId, { isCoastal: assetsById?.get(assetId)?.isCoastal }),
 
     // Controls for tests and scenarios.
     locationRequestIds,

@@ -8,7 +8,7 @@ import { radius, spacing, useAppTheme } from "../../../components/theme";
 import { useDataset } from "../../context/ServicesContext";
 
 const IMAGE_SIZE = 96;
-const SILHOUETTE_SIZE = 72;
+const SILHOUETTE_SIZE = 70;
 const TINT_ALPHA_HEX = "2e";
 
 const MunicipalityTile = memo(function MunicipalityTile({ municipalityCode, style }) {
@@ -49,8 +49,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "center", paddingTop: spacing.sm, paddingBottom: spacing.xl },
   tile: { gap: 6, padding: 6, borderRadius: radius.tile },
   image: { width: IMAGE_SIZE, height: IMAGE_SIZE, alignItems: "center", justifyContent: "center", borderRadius: 7 },
-  name: { width: IMAGE_SIZE, height: 18, textAlign: "center" },
+  name: { width: IMAGE_SIZE, height: 18, paddingHorizontal: spacing.sm, textAlign: "center" },
   left: { transform: [{ translateY: 12 }, { rotate: "-9deg" }] },
-  center: { zIndex: 1, marginHorizontal: -spacing.md, transform: [{ scale: 1.08 }] },
+  center: { zIndex: 1, marginHorizontal: -spacing.sm, transform: [{ scale: 1.08 }] },
   right: { transform: [{ translateY: 12 }, { rotate: "9deg" }] },
 });

@@ -1,11 +1,11 @@
 export const photoScan = {
   introduction: {
-    title: "Your photos know where you’ve been",
-    message: "Lindes reads where and when each one was taken, and fills in years of travel.",
+    title: "Let your photos fill in your map",
+    message: "Lindes reads where and when each one was taken, and finds years of past trips.",
     privateTitle: "Runs on this device only",
-    privateDescription: "Your photos and their locations are never uploaded.",
+    privateDescription: "No photo or location is uploaded.",
     datesTitle: "Dates come with it",
-    datesDescription: "Each visit takes the date of your first photo there.",
+    datesDescription: "Each visit is dated by your first photo.",
     reviewTitle: "You have the last word",
     reviewDescription: "Nothing is marked until you review the list.",
     lastScan: "Last scan: {{dateTime}}",
@@ -51,8 +51,8 @@ export const photoScan = {
   review: {
     newVisitsTitle_one: "{{count, integer}} new municipality",
     newVisitsTitle_other: "{{count, integer}} new municipalities",
-    newVisitsMessage_one: "Found in {{count, integer}} photo, without leaving this device.",
-    newVisitsMessage_other: "Found in {{count, integer}} photos, without leaving this device.",
+    newVisitsMessage_one: "Found in {{count, integer}} photo, scanned on this device.",
+    newVisitsMessage_other: "Found in {{count, integer}} photos, scanned on this device.",
     earlierDatesTitle_one: "{{count, integer}} earlier date",
     earlierDatesTitle_other: "{{count, integer}} earlier dates",
     earlierDatesMessage: "Already on your map. Select a visit to give it the date of your first photo there.",
@@ -83,6 +83,6 @@ export const photoScan = {
     visits_other: "{{count, integer}} visits added",
     dates_one: "{{count, integer}} date updated",
     dates_other: "{{count, integer}} dates updated",
-    message: "Open a municipality to add the photos you took there.",
+    message: "Open a municipality to find the photos you took there, ready to add.",
   },
 };

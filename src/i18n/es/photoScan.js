@@ -1,11 +1,11 @@
 export const photoScan = {
   introduction: {
-    title: "Tus fotos saben dónde has estado",
+    title: "Deja que tus fotos coloreen tu mapa",
     message: "Lindes lee dónde y cuándo hiciste cada una y recupera años de viajes.",
     privateTitle: "Solo en este dispositivo",
-    privateDescription: "Ni tus fotos ni sus ubicaciones se suben a ningún sitio.",
+    privateDescription: "No se sube ninguna foto ni ubicación.",
     datesTitle: "Con sus fechas",
-    datesDescription: "Cada visita lleva la fecha de tu primera foto allí.",
+    datesDescription: "Cada visita lleva la de tu primera foto.",
     reviewTitle: "Tú tienes la última palabra",
     reviewDescription: "No se marca nada hasta que revises la lista.",
     lastScan: "Última búsqueda: {{dateTime}}",
@@ -83,6 +83,6 @@ export const photoScan = {
     visits_other: "{{count, integer}} visitas añadidas",
     dates_one: "{{count, integer}} fecha actualizada",
     dates_other: "{{count, integer}} fechas actualizadas",
-    message: "Abre un municipio para añadir las fotos que hiciste allí.",
+    message: "Abre un municipio y verás las fotos que hiciste allí, listas para añadir.",
   },
 };
