@@ -5,7 +5,9 @@ import { calculateBbox, mergeBboxes } from "../../src/geo/bbox";
 import { DETAIL_LEVELS, getArcPartName } from "../../src/geo/detailLevels";
 import { getLongitudeScale } from "../../src/geo/distance";
 import { packStrings } from "../../src/geo/packedStrings";
-import { normalizeGeometry } from "./normalizeGeometry";
+import { normalizeGeometry, roundToGridUnits } from "./normalizeGeometry";
+
+const TREE_NODE_SIZE = 8;
 
 /** Douglas-Peucker keeps both end points, so simplified arcs still meet. Latitude is stretched as on a Mercator map. */
 function simplifyArc(points, tolerance) {
@@ -45,13 +47,13 @@ function buildArcNodes(endPoints) {
   });
 }
 
-/** Returns the buffer of a Flatbush index as 32-bit integers, padded to a whole number of them. */
-function buildSpatialIndex(bboxes) {
-  const spatialIndex = new Flatbush(bboxes.length);
-  for (const bbox of bboxes) spatialIndex.add(...bbox);
-  spatialIndex.finish();
-  const words = new Int32Array(Math.ceil(spatialIndex.data.byteLength / Int32Array.BYTES_PER_ELEMENT));
-  new Uint8Array(words.buffer).set(new Uint8Array(spatialIndex.data));
+/** Returns the buffer of a Flatbush R-tree in grid units as 32-bit integers, padded to a whole number of them. */
+function buildMunicipalityTree(bboxes) {
+  const tree = new Flatbush(bboxes.length, TREE_NODE_SIZE, Int32Array);
+  for (const bbox of bboxes) tree.add(...bbox.map(roundToGridUnits));
+  tree.finish();
+  const words = new Int32Array(Math.ceil(tree.data.byteLength / Int32Array.BYTES_PER_ELEMENT));
+  new Uint8Array(words.buffer).set(new Uint8Array(tree.data));
   return Array.from(words);
 }
 
@@ -67,11 +69,13 @@ export function buildTopologyParts(sourceData) {
     ...buildArcParts(arcs),
     arcAreas,
     arcBoxes: arcBoxes.flat(),
-    arcEndLatitudes: endPoints.map((point) => point[1]),
+    arcExtents: arcs
+      .flatMap((points, index) => [...arcBoxes[index], points[0][1], points.at(-1)[1]])
+      .map(roundToGridUnits),
     arcNodes: buildArcNodes(endPoints),
     arcOwners: buildArcOwners(arcs.length, polygonsByMunicipality),
     municipalityBoxes: municipalityBoxes.flat(),
     municipalityPolygons: packStrings(polygonsByMunicipality.map((polygons) => JSON.stringify(polygons))),
-    spatialIndex: buildSpatialIndex(municipalityBoxes),
+    municipalityTree: buildMunicipalityTree(municipalityBoxes),
   };
 }

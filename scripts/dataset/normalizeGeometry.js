@@ -1,13 +1,11 @@
-import { COORDINATE_PRECISION, getArcIndex, sumArcAreas } from "../../src/geo/arcs";
+import { getArcIndex, GRID_UNITS_PER_DEGREE, sumArcAreas } from "../../src/geo/arcs";
 
-const UNITS_PER_DEGREE = 10 ** COORDINATE_PRECISION;
-
-function convertToUnits(degrees) {
-  return Math.round(degrees * UNITS_PER_DEGREE);
+export function roundToGridUnits(degrees) {
+  return Math.round(degrees * GRID_UNITS_PER_DEGREE);
 }
 
 function roundPoint([longitude, latitude]) {
-  return [convertToUnits(longitude) / UNITS_PER_DEGREE, convertToUnits(latitude) / UNITS_PER_DEGREE];
+  return [roundToGridUnits(longitude) / GRID_UNITS_PER_DEGREE, roundToGridUnits(latitude) / GRID_UNITS_PER_DEGREE];
 }
 
 /** Returns an arc's terms of the shoelace formula, in square degrees. The sum is exact because it uses integers. */
@@ -17,9 +15,9 @@ export function calculateArcArea(points) {
     const start = points[index - 1];
     const end = points[index];
     doubleArea +=
-      (convertToUnits(start[0]) - convertToUnits(end[0])) * (convertToUnits(start[1]) + convertToUnits(end[1]));
+      (roundToGridUnits(start[0]) - roundToGridUnits(end[0])) * (roundToGridUnits(start[1]) + roundToGridUnits(end[1]));
   }
-  return doubleArea / (2 * UNITS_PER_DEGREE ** 2);
+  return doubleArea / (2 * GRID_UNITS_PER_DEGREE ** 2);
 }
 
 function reverseRing(ring) {

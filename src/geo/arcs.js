@@ -1,7 +1,9 @@
 import polyline from "@mapbox/polyline";
 
-/** Decimal places of a stored coordinate; the last one is about 1 m. */
-export const COORDINATE_PRECISION = 5;
+const DEGREE_PRECISION = 5;
+
+/** Coordinates are stored as integer multiples of a grid unit, which is about 1 m. */
+export const GRID_UNITS_PER_DEGREE = 10 ** DEGREE_PRECISION;
 
 /** The owner of an arc's side that faces the sea or another country. */
 export const NO_OWNER = -1;
@@ -20,12 +22,11 @@ export function sumArcAreas(ring, arcAreas) {
 
 /** Encodes [longitude, latitude] points. */
 export function encodeArc(points) {
-  return polyline.encode(points, COORDINATE_PRECISION);
+  return polyline.encode(points, DEGREE_PRECISION);
 }
 
-/** Returns flat coordinates: [longitude, latitude, longitude, latitude, ...]. */
-export function decodeArc(encodedArc) {
-  const points = polyline.decode(encodedArc, COORDINATE_PRECISION);
+function decodeFlatCoordinates(encodedArc, precision) {
+  const points = polyline.decode(encodedArc, precision);
   const coordinates = new Array(points.length * 2);
   for (let index = 0; index < points.length; index += 1) {
     const point = points[index];
@@ -33,4 +34,14 @@ export function decodeArc(encodedArc) {
     coordinates[index * 2 + 1] = point[1];
   }
   return coordinates;
+}
+
+/** Returns [longitude, latitude, longitude, latitude, ...] in degrees. */
+export function decodeArc(encodedArc) {
+  return decodeFlatCoordinates(encodedArc, DEGREE_PRECISION);
+}
+
+/** Returns the coordinates of decodeArc in grid units. */
+export function decodeArcToGridUnits(encodedArc) {
+  return decodeFlatCoordinates(encodedArc, 0);
 }

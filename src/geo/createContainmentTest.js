@@ -1,65 +1,73 @@
-import { getArcIndex } from "./arcs";
+import { decodeArcToGridUnits, getArcIndex, GRID_UNITS_PER_DEGREE } from "./arcs";
+import { createArcCache } from "./createArcCache";
 import { FULL_DETAIL_LEVEL } from "./detailLevels";
-import { getTopology } from "./getTopology";
+import { parseMunicipalityPolygons } from "./getTopology";
 
-// About 0.1 mm: absorbs the rounding error of a point that was computed on a segment.
-const BORDER_EPSILON_DEGREES = 1e-9;
+// This module works in grid units: Hermes stores an integer array element in 4 bytes and a fractional one in 20.
+
+// The arcExtents part holds six values per arc: west, south, east, north, first latitude, last latitude.
+const EXTENT_LENGTH = 6;
+const STEPS_PER_GRID_UNIT = 1024;
 const ON_BORDER = -1;
 
-/** Returns how often the eastward ray from the point crosses the line in coordinates, or ON_BORDER. */
-function countCrossings(coordinates, longitude, latitude) {
+/** Rounds to about 1 mm, so that the degrees of a vertex give exactly its integer and later products are exact. */
+function convertToGridUnits(degrees) {
+  return Math.round(degrees * GRID_UNITS_PER_DEGREE * STEPS_PER_GRID_UNIT) / STEPS_PER_GRID_UNIT;
+}
+
+/** Returns how often the eastward ray from (x, y) crosses the line in coordinates, or ON_BORDER. */
+function countCrossings(coordinates, x, y) {
   const length = coordinates.length;
   let crossingCount = 0;
-  let endY = coordinates[1] - latitude;
+  let endY = coordinates[1] - y;
   for (let offset = 3; offset < length; offset += 2) {
     const startY = endY;
-    endY = coordinates[offset] - latitude;
+    endY = coordinates[offset] - y;
     if (startY * endY > 0) continue;
 
-    const startX = coordinates[offset - 3] - longitude;
-    const endX = coordinates[offset - 1] - longitude;
-    if (startY === endY) {
-      if (startX * endX <= 0) return ON_BORDER;
-      continue;
-    }
-    const crossingX = startX + ((endX - startX) * startY) / (startY - endY);
-    if (Math.abs(crossingX) < BORDER_EPSILON_DEGREES) return ON_BORDER;
+    const startX = coordinates[offset - 3] - x;
+    const endX = coordinates[offset - 1] - x;
+    const crossProduct = startX * endY - endX * startY;
+    if (crossProduct === 0 && startX * endX <= 0) return ON_BORDER;
     // A vertex on the ray counts only for a segment that continues north of it.
-    if (crossingX > 0 && (startY > 0 || endY > 0)) crossingCount += 1;
+    if ((endY > 0 && crossProduct > 0) || (startY > 0 && crossProduct < 0)) crossingCount += 1;
   }
   return crossingCount;
 }
 
 /**
- * Returns containsPoint(municipalityIndex, longitude, latitude), a ray-casting test that includes the border.
+ * Returns containsPoint(code, longitude, latitude), a ray-casting test that includes the border.
  * Crossing parity adds up over all of a municipality's arcs, which accounts for holes and exclaves.
  */
 export function createContainmentTest(dataset) {
-  const { getArcBoxes, getArcCoordinates, getMunicipalityPolygons } = getTopology(dataset);
-  const codes = dataset.getMunicipalityCodes();
-  const arcBoxes = getArcBoxes();
-  const arcEndLatitudes = dataset.loadPart("arcEndLatitudes");
-  const arcIndicesByMunicipality = new Array(codes.length);
+  const extents = dataset.loadPart("arcExtents");
+  const getCoordinates = createArcCache(dataset, FULL_DETAIL_LEVEL, decodeArcToGridUnits);
+  const arcIndicesByCode = new Map();
 
-  return function containsPoint(municipalityIndex, longitude, latitude) {
-    arcIndicesByMunicipality[municipalityIndex] ??= getMunicipalityPolygons(codes[municipalityIndex])
-      .flat(2)
-      .map(getArcIndex);
+  function getArcIndices(code) {
+    let arcIndices = arcIndicesByCode.get(code);
+    if (arcIndices === undefined) {
+      arcIndices = parseMunicipalityPolygons(dataset, code).flat(2).map(getArcIndex);
+      arcIndicesByCode.set(code, arcIndices);
+    }
+    return arcIndices;
+  }
 
+  return function containsPoint(code, longitude, latitude) {
+    const x = convertToGridUnits(longitude);
+    const y = convertToGridUnits(latitude);
     let crossingCount = 0;
-    for (const arcIndex of arcIndicesByMunicipality[municipalityIndex]) {
-      const offset = arcIndex * 4;
-      const isMissed =
-        latitude < arcBoxes[offset + 1] || latitude > arcBoxes[offset + 3] || longitude > arcBoxes[offset + 2];
-      if (isMissed) continue;
+    for (const arcIndex of getArcIndices(code)) {
+      const offset = arcIndex * EXTENT_LENGTH;
+      if (y < extents[offset + 1] || y > extents[offset + 3] || x > extents[offset + 2]) continue;
 
-      if (longitude < arcBoxes[offset]) {
+      if (x < extents[offset]) {
         // The whole arc is east of the point, so its end points give the parity and it need not be decoded.
-        const startsNorth = arcEndLatitudes[arcIndex * 2] > latitude;
-        const endsNorth = arcEndLatitudes[arcIndex * 2 + 1] > latitude;
+        const startsNorth = extents[offset + 4] > y;
+        const endsNorth = extents[offset + 5] > y;
         if (startsNorth !== endsNorth) crossingCount += 1;
       } else {
-        const arcCrossingCount = countCrossings(getArcCoordinates(arcIndex, FULL_DETAIL_LEVEL), longitude, latitude);
+        const arcCrossingCount = countCrossings(getCoordinates(arcIndex), x, y);
         if (arcCrossingCount === ON_BORDER) return true;
         crossingCount += arcCrossingCount;
       }

@@ -1,32 +1,30 @@
 import Flatbush from "flatbush";
-import QuickLRU from "quick-lru";
-import { decodeArc, getArcIndex, sumArcAreas } from "./arcs";
+import { decodeArc, getArcIndex, GRID_UNITS_PER_DEGREE, sumArcAreas } from "./arcs";
 import { calculateBbox } from "./bbox";
 import { cachePerDataset } from "./cachePerDataset";
-import { DETAIL_LEVELS, getArcPartName } from "./detailLevels";
+import { createArcCache } from "./createArcCache";
+import { DETAIL_LEVELS } from "./detailLevels";
 import { getPackedString } from "./packedStrings";
+
+/** The uncached form of getMunicipalityPolygons. */
+export function parseMunicipalityPolygons(dataset, code) {
+  const index = dataset.getMunicipalityIndex(code);
+  if (index === undefined) throw new Error(`The dataset has no municipality with code "${code}".`);
+  return JSON.parse(getPackedString(dataset.loadPart("municipalityPolygons"), index));
+}
 
 function createTopology(dataset) {
   const codes = dataset.getMunicipalityCodes();
-  const arcBoxes = dataset.loadPart("arcBoxes");
-  const spatialIndex = Flatbush.from(new Int32Array(dataset.loadPart("spatialIndex")).buffer);
-  const arcCaches = DETAIL_LEVELS.map(({ cacheSize }) => new QuickLRU({ maxSize: cacheSize }));
-  const polygonsByIndex = new Array(codes.length);
-
-  function getArcCoordinates(arcIndex, level) {
-    let coordinates = arcCaches[level].get(arcIndex);
-    if (coordinates === undefined) {
-      coordinates = decodeArc(getPackedString(dataset.loadPart(getArcPartName(level)), arcIndex));
-      arcCaches[level].set(arcIndex, coordinates);
-    }
-    return coordinates;
-  }
+  const tree = Flatbush.from(new Int32Array(dataset.loadPart("municipalityTree")).buffer);
+  const arcCaches = DETAIL_LEVELS.map((_, level) => createArcCache(dataset, level, decodeArc));
+  const polygonsByCode = new Map();
+  const getArcCoordinates = (arcIndex, level) => arcCaches[level](arcIndex);
+  const getArcBoxes = () => dataset.loadPart("arcBoxes");
+  const getArcOwners = () => dataset.loadPart("arcOwners");
 
   function getMunicipalityPolygons(code) {
-    const index = dataset.getMunicipalityIndex(code);
-    if (index === undefined) throw new Error(`The dataset has no municipality with code "${code}".`);
-    polygonsByIndex[index] ??= JSON.parse(getPackedString(dataset.loadPart("municipalityPolygons"), index));
-    return polygonsByIndex[index];
+    if (!polygonsByCode.has(code)) polygonsByCode.set(code, parseMunicipalityPolygons(dataset, code));
+    return polygonsByCode.get(code);
   }
 
   /** Omits the last point of each arc, which is the first point of the next one. */
@@ -45,6 +43,7 @@ function createTopology(dataset) {
   }
 
   function getRingBbox(ring) {
+    const arcBoxes = getArcBoxes();
     const corners = [];
     for (const directedArc of ring) {
       const offset = getArcIndex(directedArc) * 4;
@@ -60,14 +59,17 @@ function createTopology(dataset) {
 
   /** Returns the municipalities whose bbox intersects bbox, in code order. */
   function findMunicipalityIndices(bbox) {
-    return spatialIndex.search(bbox[0], bbox[1], bbox[2], bbox[3]).sort((first, second) => first - second);
+    const gridBbox = bbox.map((degrees) => Math.round(degrees * GRID_UNITS_PER_DEGREE));
+    return tree.search(...gridBbox).sort((first, second) => first - second);
   }
 
   return {
-    arcCount: arcBoxes.length / 4,
+    get arcCount() {
+      return getArcOwners().length / 2;
+    },
     getArcCoordinates,
-    getArcBoxes: () => arcBoxes,
-    getArcOwners: () => dataset.loadPart("arcOwners"),
+    getArcBoxes,
+    getArcOwners,
     getMunicipalityPolygons,
     getProvincePolygons: (provinceCode) => JSON.parse(dataset.loadPart("provincePolygons")[provinceCode]),
     getRingCoordinates,
