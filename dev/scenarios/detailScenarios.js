@@ -31,8 +31,10 @@ function buildUnavailablePhotoScenario(photo, options) {
   return buildDetailScenario({ visit: { ...TWO_PHOTO_VISIT, photos: [firstPhoto, photo, thirdPhoto] }, ...options });
 }
 
-async function openDatePicker({ screen, user, t }) {
-  await user.click(await screen.findByText(t("detail.date.label")));
+// Unlike user.click, element.click leaves no keyboard focus ring in the screenshot.
+async function openDatePicker({ screen, t }) {
+  const dateLabel = await screen.findByText(t("detail.date.label"));
+  dateLabel.click();
 }
 
 export const detailScenarios = {
@@ -54,11 +56,11 @@ export const detailScenarios = {
   },
   "detail-unmark-dialog": {
     ...buildDetailScenario({ visit: TWO_PHOTO_VISIT }),
-    async play({ screen, user, t }) {
+    async play({ screen, t }) {
       const unmarkButton = await screen.findByRole("button", { name: t("detail.unmark.action") });
       await screen.findByText(t("detail.wikipedia.readArticle"));
       unmarkButton.scrollIntoView();
-      await user.click(unmarkButton);
+      unmarkButton.click();
     },
   },
 

@@ -11,7 +11,7 @@ import { useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { IconAction } from "../../components/IconAction";
-import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radius, useAppTheme } from "../../components/theme";
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from "../../components/theme";
 
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -89,7 +89,7 @@ export function FakeDatePicker({ value, maximumDate, locale: languageTag, onChan
 const styles = StyleSheet.create({
   calendar: { width: "100%", maxWidth: 320 },
   row: { flexDirection: "row", alignItems: "center" },
-  title: { flex: 1 },
+  title: { flex: 1, paddingLeft: spacing.sm },
   cell: { flex: 1, alignItems: "center" },
   day: {
     width: MIN_TOUCH_SIZE,

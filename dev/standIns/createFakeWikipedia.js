@@ -14,8 +14,6 @@ export function createFakeWikipedia({ response = "article" } = {}) {
   let currentResponse = response;
 
   return {
-    requestHeaders: undefined,
-
     async fetchSummary(wikiTitle) {
       requestedTitles.push(wikiTitle);
       return RESPONDERS[currentResponse](wikiTitle);

@@ -1,4 +1,4 @@
-import { canReadLibrary } from "./canReadLibrary";
+import { canReadLibrary } from "../canReadLibrary";
 
 /**
  * A photo source is { uri, status }. uri is null unless status is "ready". The other statuses are:

@@ -1,4 +1,4 @@
-import { canReadLibrary } from "../../../photos/copies/canReadLibrary";
+import { canReadLibrary } from "../../../photos/canReadLibrary";
 import { attachPhoto } from "../../../redux/photoActions";
 import { selectVisitPhotos } from "../../../redux/visitSelectors";
 

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { useServices } from "../../../context/ServicesContext";
 import { useFocusedQuery } from "../../../context/useFocusedQuery";
-import { canReadLibrary } from "../../../photos/copies/canReadLibrary";
+import { canReadLibrary } from "../../../photos/canReadLibrary";
 import { getPhotoIndex } from "../../../photos/photoIndex";
 
 const NO_INDEX_RESULT = { status: "noIndex" };

@@ -38,7 +38,7 @@ export function PhotoPage({ municipalityCode, photo }) {
       accessibilityIgnoresInvertColors
       source={{ uri }}
       allowDownscaling={false}
-      // Every source is already on the device.
+      // The cache key is the URI, so a cached ph:// image can have the size of a thumbnail.
       cachePolicy="none"
       contentFit="contain"
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
