@@ -4,6 +4,7 @@ import { getTilePartName } from "../../src/geo/frame/buildFrame";
 import { createDot } from "../../src/geo/frame/getDots";
 import { mergeRects } from "../../src/geo/frame/rects";
 import { INSET_RECT, projectBox } from "../../src/geo/projection";
+import { buildArcPathTable } from "./map/buildArcPathTable";
 import { buildMapLabels } from "./map/buildMapLabels";
 import { buildMapTiles } from "./map/buildMapTiles";
 
@@ -24,9 +25,12 @@ export function buildMapParts(_sourceData, dataset) {
     mapRects: buildMapRects(dataset),
     mapDots: DOT_PROVINCE_CODES.flatMap((code) => dataset.getProvinceMunicipalities(code)).map(createDot),
     mapLabels: buildMapLabels(dataset),
+    mapArcPaths: buildArcPathTable(dataset),
   };
+  // The coarsest tiles are joined from mapArcPaths.
+  const extendedDataset = { ...dataset, loadPart: (partName) => parts[partName] ?? dataset.loadPart(partName) };
   for (let level = FULL_DETAIL_LEVEL + 1; level <= COARSEST_LEVEL; level += 1) {
-    parts[getTilePartName(level)] = buildMapTiles(dataset, level);
+    parts[getTilePartName(level)] = buildMapTiles(extendedDataset, level);
   }
   return parts;
 }

@@ -12,13 +12,14 @@ export const BORDER_KINDS = ["municipality", "province", "coast"];
 /** Tests the box at `index` of a flat [west, south, east, north, ...] array against each of `bboxes`. */
 export function isBoxInView(flatBoxes, index, bboxes) {
   const offset = index * 4;
-  return bboxes.some(
-    (bbox) =>
-      flatBoxes[offset] <= bbox[2] &&
-      flatBoxes[offset + 1] <= bbox[3] &&
-      flatBoxes[offset + 2] >= bbox[0] &&
-      flatBoxes[offset + 3] >= bbox[1],
-  );
+  for (let bboxIndex = 0; bboxIndex < bboxes.length; bboxIndex += 1) {
+    const bbox = bboxes[bboxIndex];
+    const overlapsLongitudes = flatBoxes[offset] <= bbox[2] && flatBoxes[offset + 2] >= bbox[0];
+    if (overlapsLongitudes && flatBoxes[offset + 1] <= bbox[3] && flatBoxes[offset + 3] >= bbox[1]) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /** Joins subpaths into one fragment with relative moves. Returns [] when there is nothing to draw. */
