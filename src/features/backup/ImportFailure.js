@@ -6,13 +6,12 @@ import { ListRow } from "../../../components/ListRow";
 import { MessageState } from "../../../components/MessageState";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { spacing } from "../../../components/theme";
-import { ImportError } from "./ImportError";
 import { useFilePicker } from "./useFilePicker";
 
-export function ImportFailure({ error, fileName, format }) {
+/** error is an ImportError. */
+export function ImportFailure({ error: { reason, details }, fileName, format }) {
   const { t } = useTranslation();
   const pickImportFile = useFilePicker();
-  const { reason, details } = error instanceof ImportError ? error : new ImportError("readFailed");
 
   return (
     <ScreenScrollView isCentered>

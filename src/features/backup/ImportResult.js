@@ -29,7 +29,7 @@ export function ImportResult({ counts, onUndo }) {
 
   return (
     <>
-      <ScreenScrollView isCentered maxWidth={MAX_MAP_WIDTH}>
+      <ScreenScrollView isCentered maxWidth={MAX_MAP_WIDTH} contentContainerStyle={styles.content}>
         <MessageState
           icon="check-bold"
           tone="success"
@@ -37,27 +37,25 @@ export function ImportResult({ counts, onUndo }) {
           message={summary}
           style={styles.message}
         />
-        <View
-          aria-hidden
-          style={[styles.map, { backgroundColor: colors.mapBackground }]}
-          onLayout={(event) => setMapLayout(event.nativeEvent.layout)}
-        >
-          {mapLayout && (
-            <View style={StyleSheet.absoluteFill}>
+        <View style={[styles.mapCard, { backgroundColor: colors.mapBackground }]}>
+          <View style={styles.map} onLayout={(event) => setMapLayout(event.nativeEvent.layout)}>
+            {mapLayout && (
               <StaticMap
                 dataset={dataset}
                 visitedCodesByProvince={visitedCodesByProvince}
                 width={mapLayout.width}
                 height={mapLayout.height}
                 colors={colors}
+                insetLabel={t("map.inset")}
               />
-            </View>
-          )}
+            )}
+          </View>
         </View>
       </ScreenScrollView>
       <BottomActionBar>
-        <AppButton label={t("backup.result.showMap")} onPress={() => navigation.popTo("Map")} />
+        {/* Undo is not in the position of the preview's button, where a double tap would hit it. */}
         <AppButton isCompact variant="text" label={t("backup.result.undo")} onPress={onUndo} />
+        <AppButton label={t("backup.result.showMap")} onPress={() => navigation.popTo("Map")} />
       </BottomActionBar>
     </>
   );
@@ -65,5 +63,7 @@ export function ImportResult({ counts, onUndo }) {
 
 const styles = StyleSheet.create({
   message: { paddingVertical: spacing.sm },
-  map: { flexGrow: 1, minHeight: 200, maxHeight: 340, borderRadius: radius.card, overflow: "hidden" },
+  mapCard: { flexGrow: 1, minHeight: 200, maxHeight: 420, borderRadius: radius.card },
+  map: { position: "absolute", inset: spacing.md },
+  content: { paddingBottom: spacing.lg },
 });

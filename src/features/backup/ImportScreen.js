@@ -4,6 +4,7 @@ import { useDispatch } from "react-redux";
 import { showToast } from "../../../components/toasts";
 import { useServices } from "../../context/ServicesContext";
 import { undoChange } from "../../redux/visitActions";
+import { ImportError } from "./ImportError";
 import { ImportFailure } from "./ImportFailure";
 import { ImportLoading } from "./ImportLoading";
 import { ImportResult } from "./ImportResult";
@@ -44,8 +45,11 @@ function ImportSteps({ format, file }) {
   if (!readResult) {
     return <ImportLoading fileName={file.name} />;
   }
-  if (readResult.error) {
+  if (readResult.error instanceof ImportError) {
     return <ImportFailure error={readResult.error} fileName={file.name} format={format} />;
+  }
+  if (readResult.error) {
+    throw readResult.error;
   }
   if (appliedImport) {
     return <ImportResult counts={appliedImport.counts} onUndo={undoImport} />;

@@ -35,6 +35,7 @@ const FILE_FORMS = {
   "a title above the header": `Pueblos visitados, 1998 a 2021\n\n${buildCsv()}`,
   "a title that is a column label": `Municipios\n${buildCsv()}`,
   "Excel's separator line": `sep=;\n${buildCsv()}`,
+  "a Markdown code fence": ["```csv", buildCsv(), "```"].join("\n"),
   "empty rows": buildCsv({ table: [HEADER, [], ...ROWS, ["", "", ""], []] }),
   "empty outer columns": buildCsv({ table: [HEADER, ...ROWS].map((row) => ["", ...row, ""]) }),
   "columns in reverse order": buildCsv({ table: [HEADER, ...ROWS].map((row) => [...row].reverse()) }),

@@ -2,7 +2,8 @@ import { foldCaseAndAccents } from "../../geo/normalizeName";
 import { isFutureVisitDate } from "../../visits/visitDate";
 import { isValidNote } from "../../visits/visitSchema";
 import { combineRows } from "./csv/combineRows";
-import { matchMunicipality } from "./csv/matchMunicipality";
+import { createMunicipalityMatcher } from "./csv/createMunicipalityMatcher";
+import { memoizeByText } from "./csv/memoizeByText";
 import { parseCsvDate } from "./csv/parseCsvDate";
 import { readCsvRecords } from "./csv/readCsvRecords";
 import { decodeText } from "./decodeText";
@@ -16,7 +17,7 @@ const NOT_VISITED_PATTERN = /^(?:|no|n|false|falso|pendiente|0|-)$/;
  * - visits: [{ municipalityCode, date, note, rowNumbers }], combined from matchedRows;
  * - matchedRows: [{ rowNumber, label, date, note, municipalityCode }];
  * - ambiguousRows: [{ rowNumber, label, date, note, cause, candidateCodes }];
- * - rejectedRows: [{ rowNumber, label, cause, value? }], where value is the offending cell;
+ * - rejectedRows: [{ rowNumber, label, cause }], with the dateCell or visitedCell that is at fault;
  * - ignoredColumns: the header labels that were not read.
  */
 export function parseVisitsCsv(dataset, bytes, now = new Date()) {
@@ -28,9 +29,14 @@ export function parseVisitsCsv(dataset, bytes, now = new Date()) {
   if (records.length === 0) {
     throw new ImportError(hasHeader ? "noRows" : "empty");
   }
-  assertDayFirstDates(records);
 
-  const rows = records.map((record) => parseRow(dataset, record, now));
+  const readers = {
+    matchMunicipality: createMunicipalityMatcher(dataset),
+    readDate: memoizeByText((cell) => readDateCell(cell, now)),
+  };
+  const rows = records.map((record) => parseRow(record, readers));
+  assertDayFirstDates(rows);
+
   const matchedRows = rows.filter((row) => row.municipalityCode);
   const ambiguousRows = rows.filter((row) => row.candidateCodes);
   const invalidRows = rows.filter((row) => !row.municipalityCode && !row.candidateCodes);
@@ -43,37 +49,42 @@ export function parseVisitsCsv(dataset, bytes, now = new Date()) {
 }
 
 /** Throws when some date is readable only month first and none only day first: 4/3/2021 would be misread. */
-function assertDayFirstDates(records) {
-  const isReadable = ({ date }, isMonthFirst) => parseCsvDate(date, { isMonthFirst }) !== undefined;
-  const monthFirstRecord = records.find((record) => !isReadable(record, false) && isReadable(record, true));
-  if (monthFirstRecord && !records.some((record) => isReadable(record, false) && !isReadable(record, true))) {
-    throw new ImportError("monthFirstDates", { rowNumber: monthFirstRecord.rowNumber, value: monthFirstRecord.date });
+function assertDayFirstDates(rows) {
+  const isReadableMonthFirst = ({ dateCell }) => parseCsvDate(dateCell, { isMonthFirst: true }) !== undefined;
+  const monthFirstRow = rows.find((row) => row.cause === "invalidDate" && isReadableMonthFirst(row));
+  if (monthFirstRow && rows.every((row) => !row.date || isReadableMonthFirst(row))) {
+    throw new ImportError("monthFirstDates", { rowNumber: monthFirstRow.rowNumber, value: monthFirstRow.dateCell });
   }
 }
 
-function parseRow(dataset, record, now) {
+function parseRow(record, { matchMunicipality, readDate }) {
   const { rowNumber, note } = record;
   const label = [record.code, record.name, record.province].filter(Boolean).join(" · ");
-  const rejectRow = (cause, value) => ({ rowNumber, label, cause, value });
+  const rejectRow = (cause, cells) => ({ rowNumber, label, cause, ...cells });
 
   if (record.hasExtraCells) {
     return rejectRow("extraCells");
   }
   const { isVisited, dateCell } = readVisitedCell(record);
   if (!isVisited) {
-    return isVisited === false ? rejectRow("notVisited") : rejectRow("invalidVisited", record.visited);
+    return isVisited === false ? rejectRow("notVisited") : rejectRow("invalidVisited", { visitedCell: record.visited });
   }
-  const date = parseCsvDate(dateCell);
-  if (date === undefined) {
-    return rejectRow("invalidDate", dateCell);
-  }
-  if (date !== null && isFutureVisitDate(date, now)) {
-    return rejectRow("futureDate", dateCell);
+  const { date, cause } = readDate(dateCell);
+  if (cause) {
+    return rejectRow(cause, { dateCell });
   }
   if (!isValidNote(note)) {
     return rejectRow("noteTooLong");
   }
-  return { rowNumber, label, date, note, ...matchMunicipality(dataset, record) };
+  return { rowNumber, label, dateCell, date, note, ...matchMunicipality(record) };
+}
+
+function readDateCell(cell, now) {
+  const date = parseCsvDate(cell);
+  if (date === undefined) {
+    return { cause: "invalidDate" };
+  }
+  return isFutureVisitDate(date, now) ? { cause: "futureDate" } : { date };
 }
 
 /**

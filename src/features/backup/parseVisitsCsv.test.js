@@ -107,8 +107,12 @@ describe("rejected rows", () => {
   test("rejects only the row with a month-first date in a day-first file", () => {
     const { rejectedRows } = parseLines("Municipio;Fecha", "Toledo;25/11/2022", "Cuenca;11/25/2022");
 
-    expect(rejectedRows).toMatchObject([{ rowNumber: 3, cause: "invalidDate", value: "11/25/2022" }]);
+    expect(rejectedRows).toMatchObject([{ rowNumber: 3, cause: "invalidDate", dateCell: "11/25/2022" }]);
   });
+});
+
+test("accepts MAX_ROW_COUNT rows followed by empty rows", () => {
+  expect(parseLines("Municipio;Nota", "Toledo;\n".repeat(MAX_ROW_COUNT), ";", ";").visits).toHaveLength(1);
 });
 
 describe("refused files", () => {

@@ -19,7 +19,9 @@ export async function readImportFile({ files, dataset, clock }, file, requestedF
     throw new ImportError("tooLarge", { maxMegabytes });
   }
 
-  const bytes = await files.readBytes(file.uri);
+  const bytes = await files.readBytes(file.uri).catch(({ message }) => {
+    throw new ImportError("readFailed", { message });
+  });
   // Inline requires keep the decoding and CSV libraries out of the app's launch.
   if (format === "csv") {
     const { parseVisitsCsv } = require("./parseVisitsCsv");

@@ -8,7 +8,9 @@ export const MAX_ROW_COUNT = 100_000;
 // Empty spreadsheet columns, quotes and list numbering ("12. ") around a name.
 const LINE_PREFIX_PATTERN = /^[\s,;"]*(?:\d+[.)]\s+)?/;
 const LINE_CONTENT_PATTERN = /^.*[^\s,;"]/;
-const NAME_LIST_HEADER = { labels: [""], columnIndexByField: { name: 0 } };
+// A row of spaces, a typed rule ("-----") or a Markdown code fence has none of these characters.
+const CONTENT_PATTERN = /[^\s`=_*-]/;
+const NAME_LIST_HEADER = { delimiter: ";", rowIndex: -1, labels: [""], columnIndexByField: { name: 0 } };
 
 /**
  * Splits text into { records, ignoredColumns, hasHeader }. Each non-empty row becomes a record of its cells' text:
@@ -17,14 +19,12 @@ const NAME_LIST_HEADER = { labels: [""], columnIndexByField: { name: 0 } };
  */
 export function readCsvRecords(text) {
   const header = findHeader(text);
+  assertRowCount(text, header ?? NAME_LIST_HEADER);
   const records = [];
 
   function addRow(cells, rowNumber) {
-    if (cells.some((cell) => cell.trim() !== "")) {
+    if (cells.some((cell) => CONTENT_PATTERN.test(cell))) {
       records.push(buildRecord(cells, rowNumber, header ?? NAME_LIST_HEADER));
-    }
-    if (records.length > MAX_ROW_COUNT) {
-      throw new ImportError("tooManyRows", { maxRowCount: MAX_ROW_COUNT });
     }
   }
 
@@ -34,6 +34,23 @@ export function readCsvRecords(text) {
   }
   forEachTableRow(text, header, addRow);
   return { records, ignoredColumns: getIgnoredColumns(header), hasHeader: true };
+}
+
+/** Stops at the first row over the limit, so that an oversized file is refused before any slower pass. */
+function assertRowCount(text, { delimiter, rowIndex: headerRowIndex }) {
+  let rowCount = -(headerRowIndex + 1);
+  Papa.parse(text, {
+    delimiter,
+    skipEmptyLines: "greedy",
+    // Fast mode splits the whole text before the first step.
+    fastMode: false,
+    step() {
+      rowCount += 1;
+      if (rowCount > MAX_ROW_COUNT) {
+        throw new ImportError("tooManyRows", { maxRowCount: MAX_ROW_COUNT });
+      }
+    },
+  });
 }
 
 function forEachListLine(text, onRow) {
@@ -67,8 +84,16 @@ function forEachTableRow(text, { delimiter, rowIndex: headerRowIndex }, onRow) {
  */
 function normalizeWhitespace(text, delimiter) {
   const boundary = `[${delimiter}\\r\\n]`;
-  const pattern = new RegExp(`(?<=^|${boundary}) *((?:"[^"]*")+)|(\\r\\n?)| +(?=${boundary}|$)`, "g");
-  return text.replace(pattern, (match, quotedField, lineEnd) => quotedField ?? (lineEnd ? "\n" : ""));
+  const pattern = new RegExp(`(?<=^|${boundary}) *((?:"[^"]*")+)|(\\r\\n?)|(?<! ) +(?=${boundary}|$)`, "g");
+  // String#replace keeps every match in memory, and Hermes fails on a sheet with a million empty rows.
+  const parts = [];
+  let position = 0;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    const [, quotedField, lineEnd] = match;
+    parts.push(text.slice(position, match.index), quotedField ?? (lineEnd ? "\n" : ""));
+    position = pattern.lastIndex;
+  }
+  return parts.join("") + text.slice(position);
 }
 
 function buildRecord(cells, rowNumber, { delimiter, labels, columnIndexByField }) {

@@ -78,7 +78,7 @@ export function BackupPreview({ content: { visits, skippedCount, exportedAt }, f
           tone="warning"
           icon="alert-outline"
           title={t("backup.counts.skippedRecords", { count: skippedCount })}
-          message={t("backup.json.skippedHint")}
+          message={t("backup.json.skippedHint", { count: skippedCount })}
         />
       )}
       <SegmentedControl

@@ -71,7 +71,7 @@ export function CsvPreview({ content, fileName, onApply }) {
   return (
     <ImportPreview
       title={newVisits.length > 0 ? t("backup.csv.title", { count: newVisits.length }) : t("backup.csv.noNewTitle")}
-      subtitle={t("backup.csv.subtitle", { fileName })}
+      subtitle={t("backup.csv.subtitle", { fileName, count: changedCount })}
       groups={groups}
       initialGroupKey="ambiguous"
       actions={actions}

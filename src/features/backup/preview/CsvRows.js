@@ -90,12 +90,12 @@ export function RejectedRow({ row }) {
       trailing={<RowNumbers rowNumbers={[row.rowNumber]} />}
     >
       <AppText variant="caption" color={row.cause === "notVisited" ? "textMuted" : "warning"}>
-        {t(`backup.causes.${row.cause}`, { value: row.value, maxNoteLength: MAX_NOTE_LENGTH })}
+        {t(`backup.causes.${row.cause}`, { ...row, maxNoteLength: MAX_NOTE_LENGTH })}
       </AppText>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  rowNumbers: { maxWidth: "25%", alignSelf: "flex-start", textAlign: "right" },
+  rowNumbers: { maxWidth: "25%", alignSelf: "flex-start", marginTop: 2, textAlign: "right" },
 });

@@ -1,14 +1,20 @@
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../../components/AppText";
 import { PRESSED_OPACITY, radius, spacing, useAppTheme } from "../../../../components/theme";
 import { useFormatters } from "../../../i18n/useFormatters";
+
+// Tiles of this width fill two columns on a phone.
+const LARGE_TEXT_TILE_WIDTH = 140;
+const LARGE_FONT_SCALE = 1.2;
 
 /** One tile per group, with its item count. The selected tile decides which items the preview lists. */
 export function GroupTabs({ groups, selectedKey, onSelect }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatInteger } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > LARGE_FONT_SCALE ? LARGE_TEXT_TILE_WIDTH : 0;
 
   return (
     <View style={styles.tabs}>
@@ -27,7 +33,7 @@ export function GroupTabs({ groups, selectedKey, onSelect }) {
             onPress={() => onSelect(key)}
             style={({ pressed }) => [
               styles.tab,
-              { backgroundColor: colors.surface, borderColor: colors.border },
+              { flexBasis, backgroundColor: colors.surface, borderColor: colors.border },
               isSelected && { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
               pressed && styles.pressed,
             ]}
@@ -49,9 +55,7 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   tab: {
     flexGrow: 1,
-    minWidth: 66,
     alignItems: "center",
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
     borderWidth: 1,

@@ -1,8 +1,8 @@
 import { testDataset } from "../../../../test/helpers/testDataset";
-import { matchMunicipality } from "./matchMunicipality";
+import { createMunicipalityMatcher } from "./createMunicipalityMatcher";
 
 function matchCells(cells) {
-  return matchMunicipality(testDataset, { code: "", name: "", province: "", ...cells });
+  return createMunicipalityMatcher(testDataset)({ code: "", name: "", province: "", ...cells });
 }
 
 test.each(["01059", "1059", "1.059", "1059.0", "'01059", '="01059"', "01059000000"])("reads the code %s", (code) => {
