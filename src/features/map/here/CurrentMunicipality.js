@@ -1,17 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { AppText } from "../../../../components/AppText";
-import { Badge } from "../../../../components/Badge";
 import { Silhouette } from "../../../../components/maps/Silhouette";
 import { useDataset } from "../../../context/ServicesContext";
 import { useFormatters } from "../../../i18n/useFormatters";
+import { VisitStatus } from "../panel/VisitStatus";
 import { HereHeader } from "./HereHeader";
 
 const SILHOUETTE_SIZE = 64;
 
 export function CurrentMunicipality({ municipalityCode, visit }) {
   const { t } = useTranslation();
-  const { formatProvinceName, formatVisitDate } = useFormatters();
+  const { formatProvinceName } = useFormatters();
   const dataset = useDataset();
   const { name, provinceCode } = dataset.getMunicipality(municipalityCode);
 
@@ -26,18 +25,7 @@ export function CurrentMunicipality({ municipalityCode, visit }) {
   return (
     <HereHeader artwork={artwork} title={t("here.found", { name })}>
       <AppText color="textMuted">{formatProvinceName(dataset.getProvince(provinceCode))}</AppText>
-      {visit && (
-        <Badge
-          tone="success"
-          icon="check"
-          label={visit.date ? `${t("common.visited")} · ${formatVisitDate(visit.date)}` : t("common.visited")}
-          style={styles.badge}
-        />
-      )}
+      {visit && <VisitStatus visit={visit} />}
     </HereHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { alignSelf: "flex-start", maxWidth: "100%", marginTop: 6 },
-});

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../../components/AppText";
 import { Card } from "../../../../components/Card";
 import { SectionTitle } from "../../../../components/SectionTitle";
@@ -14,10 +14,14 @@ import { MunicipalityRow } from "./MunicipalityRow";
 
 const ROW_COUNT = 5;
 
+// Above this font scale the distance goes under the name, which would otherwise break inside a word.
+const MAX_INLINE_FONT_SCALE = 1.2;
+
 /** The unvisited municipalities nearest to position, with the distance to each one's border. */
 export function NearbyList({ position, excludedCodes, onOpenDetail }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const dataset = useDataset();
   const visitedCodes = useDatasetSelector(selectVisitedCodes);
   const matches = useMemo(
@@ -41,10 +45,13 @@ export function NearbyList({ position, excludedCodes, onOpenDetail }) {
             municipalityCode={code}
             isFirst={index === 0}
             statusLabel={t("here.nearby.distance", { distance: formatDistance(distance) })}
+            description={isStacked && formatDistance(distance)}
             trailing={
-              <AppText isTabular color="textMuted">
-                {formatDistance(distance)}
-              </AppText>
+              !isStacked && (
+                <AppText isTabular variant="caption" weight="600" color="textMuted">
+                  {formatDistance(distance)}
+                </AppText>
+              )
             }
             onPress={() => onOpenDetail(code)}
           />
