@@ -38,25 +38,35 @@ function groupAlternativeNames(nameRows) {
   return namesById;
 }
 
-/** Keeps the first row of each name within a municipality, and none that repeats the municipality's own name. */
+function parseEntity(row) {
+  return {
+    municipalityCode: row.INEMUNI,
+    // U+0092 is a Windows-1252 apostrophe that the source decoded as Latin-1.
+    name: row.NOMBRE.replaceAll("\u0092", "'"),
+    population: Number(row.POBLACION),
+    isCollective: row.TIPO === "Entidad colectiva",
+  };
+}
+
+/**
+ * Keeps one entity per name within a municipality, preferring a settlement to a parish and then the larger
+ * population, and none that repeats the municipality's own name.
+ */
 function selectEntities(entityRows, municipalities) {
   const getKey = (code, name) => `${code} ${name.toLowerCase()}`;
   const usedKeys = new Set(
     municipalities.flatMap(({ code, name, officialName }) => [getKey(code, name), getKey(code, officialName)]),
   );
+  const rankedEntities = entityRows
+    .filter((row) => !EXCLUDED_ENTITY_TYPES.has(row.TIPO))
+    .map(parseEntity)
+    .sort((first, second) => first.isCollective - second.isCollective || second.population - first.population);
+
   const entities = [];
-  for (const row of entityRows) {
-    // U+0092 is a Windows-1252 apostrophe that the source decoded as Latin-1.
-    const name = row.NOMBRE.replaceAll("\u0092", "'");
-    const key = getKey(row.INEMUNI, name);
-    if (EXCLUDED_ENTITY_TYPES.has(row.TIPO) || usedKeys.has(key)) continue;
+  for (const entity of rankedEntities) {
+    const key = getKey(entity.municipalityCode, entity.name);
+    if (!usedKeys.has(key)) entities.push(entity);
     usedKeys.add(key);
-    entities.push({
-      municipalityCode: row.INEMUNI,
-      name,
-      population: Number(row.POBLACION),
-      isCollective: row.TIPO === "Entidad colectiva",
-    });
   }
   return entities;
 }

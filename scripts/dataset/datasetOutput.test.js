@@ -1,0 +1,81 @@
+import fs from "node:fs";
+import path from "node:path";
+import { createTemporaryDirectory } from "../../test/helpers/createTemporaryDirectory";
+import { isOutputCurrent, writeDatasetOutput } from "./datasetOutput";
+
+const FIRST_OUTPUT = { fingerprint: "first", isSample: false, parts: { catalog: [1], arcs: [1] } };
+const SECOND_OUTPUT = { fingerprint: "second", isSample: false, parts: { catalog: [2], arcs: [2] } };
+
+let outputDirectory;
+
+beforeEach(() => {
+  outputDirectory = path.join(createTemporaryDirectory(), "generated");
+  writeDatasetOutput(outputDirectory, FIRST_OUTPUT);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+function loadParts({ partLoaders } = require(outputDirectory)) {
+  return { catalog: partLoaders.catalog(), arcs: partLoaders.arcs() };
+}
+
+function getPartPaths() {
+  const fileNames = fs.readdirSync(outputDirectory).filter((fileName) => fileName.endsWith(".json"));
+  return fileNames.map((fileName) => path.join(outputDirectory, fileName));
+}
+
+function failSecondCall(methodName) {
+  const originalMethod = fs[methodName];
+  jest
+    .spyOn(fs, methodName)
+    .mockImplementationOnce(originalMethod)
+    .mockImplementationOnce(() => {
+      throw new Error("interrupted");
+    });
+}
+
+test("the index module loads the parts of the latest build", () => {
+  writeDatasetOutput(outputDirectory, SECOND_OUTPUT);
+
+  expect(loadParts()).toEqual(SECOND_OUTPUT.parts);
+});
+
+test("a reader of the previous index module still loads the previous parts", () => {
+  const previousIndexModule = require(outputDirectory);
+
+  writeDatasetOutput(outputDirectory, SECOND_OUTPUT);
+
+  expect(loadParts(previousIndexModule)).toEqual(FIRST_OUTPUT.parts);
+});
+
+test.each(["writeFileSync", "renameSync"])("an interruption in %s leaves the previous dataset whole", (methodName) => {
+  failSecondCall(methodName);
+
+  expect(() => writeDatasetOutput(outputDirectory, SECOND_OUTPUT)).toThrow("interrupted");
+
+  expect(loadParts()).toEqual(FIRST_OUTPUT.parts);
+});
+
+test("an interrupted first build leaves no directory", () => {
+  const projectDirectory = createTemporaryDirectory();
+  failSecondCall("writeFileSync");
+
+  expect(() => writeDatasetOutput(path.join(projectDirectory, "generated"), FIRST_OUTPUT)).toThrow("interrupted");
+
+  expect(fs.readdirSync(projectDirectory)).toEqual([]);
+});
+
+test("a build deletes expired parts", () => {
+  const previousPaths = getPartPaths();
+  for (const partPath of previousPaths) fs.utimesSync(partPath, 0, 0);
+
+  writeDatasetOutput(outputDirectory, SECOND_OUTPUT);
+
+  expect(previousPaths.filter(fs.existsSync)).toEqual([]);
+});
+
+test("an output with a deleted part is not current", () => {
+  fs.rmSync(getPartPaths()[0]);
+
+  expect(isOutputCurrent(outputDirectory, FIRST_OUTPUT.fingerprint)).toBe(false);
+});
