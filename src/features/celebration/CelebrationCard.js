@@ -3,15 +3,15 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { Badge } from "../../../components/Badge";
+import { getTintColor } from "../../../components/getTintColor";
 import { Silhouette } from "../../../components/maps/Silhouette";
-import { radius, spacing } from "../../../components/theme";
+import { radius, spacing, useAppTheme } from "../../../components/theme";
 import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useDataset } from "../../context/ServicesContext";
 import { useFormatters } from "../../i18n/useFormatters";
 
 // Indexed by the number of silhouettes minus one.
 const SILHOUETTE_SIZES = [168, 120, 84];
-const TINT_ALPHA_HEX = "2e";
 
 function getCardText(provinces, t, formatProvinceName) {
   if (provinces.length === 1) {
@@ -32,14 +32,16 @@ function getCardText(provinces, t, formatProvinceName) {
 export function CelebrationCard({ provinces, onShare, onDismiss }) {
   const { t } = useTranslation();
   const { formatProvinceName } = useFormatters();
+  const { colors } = useAppTheme();
   const dataset = useDataset();
   const drawnProvinces = provinces.slice(0, SILHOUETTE_SIZES.length);
   const badgeLabel = t("celebration.badge", { count: provinces.length });
   const { title, message } = getCardText(provinces, t, formatProvinceName);
+  const backgroundColor = provinces.length === 1 ? getTintColor(provinces[0].colorHex) : colors.fill;
   useAnnouncement(`${badgeLabel}: ${title}`);
   return (
     <ScrollView role="dialog" bounces={false} style={styles.card}>
-      <View style={[styles.artwork, { backgroundColor: `${provinces[0].colorHex}${TINT_ALPHA_HEX}` }]}>
+      <View style={[styles.artwork, { backgroundColor }]}>
         {drawnProvinces.map(({ code }) => (
           <Silhouette
             key={code}

@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import ConfettiCannon from "react-native-confetti-cannon";
 
-const PIECE_COUNT = 120;
+const WIDTH_PER_PIECE = 3;
+const MAX_PIECE_COUNT = 220;
 const ALPHA_HEX_VALUES = ["ff", "ff", "b3"];
 
 /** Plays once on mount. Later changes of `colorHexes` are ignored. */
@@ -29,7 +30,7 @@ export function Confetti({ colorHexes }) {
         ref={cannonRef}
         fadeOut
         autoStart={false}
-        count={PIECE_COUNT}
+        count={Math.min(Math.round(width / WIDTH_PER_PIECE), MAX_PIECE_COUNT)}
         colors={colors}
         origin={{ x: width / 2, y: -20 }}
         explosionSpeed={450}

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.md,
+    paddingTop: spacing.xs,
   },
   button: { paddingHorizontal: 0 },
 });

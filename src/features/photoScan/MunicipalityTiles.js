@@ -3,20 +3,20 @@ import { StyleSheet, View } from "react-native";
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
+import { getTintColor } from "../../../components/getTintColor";
 import { Silhouette } from "../../../components/maps/Silhouette";
 import { radius, spacing, useAppTheme } from "../../../components/theme";
 import { useDataset } from "../../context/ServicesContext";
 
-const IMAGE_SIZE = 96;
-const SILHOUETTE_SIZE = 70;
-const TINT_ALPHA_HEX = "2e";
+const IMAGE_SIZE = 88;
+const SILHOUETTE_SIZE = 64;
 
 const MunicipalityTile = memo(function MunicipalityTile({ municipalityCode, style }) {
   const dataset = useDataset();
   const { colors } = useAppTheme();
   const municipality = dataset.getMunicipality(municipalityCode);
   const backgroundColor = municipality
-    ? `${dataset.getProvince(municipality.provinceCode).colorHex}${TINT_ALPHA_HEX}`
+    ? getTintColor(dataset.getProvince(municipality.provinceCode).colorHex)
     : colors.fill;
   return (
     <Card isFloating style={[styles.tile, style]}>

@@ -51,8 +51,8 @@ export const photoScan = {
   review: {
     newVisitsTitle_one: "{{count, integer}} municipio nuevo",
     newVisitsTitle_other: "{{count, integer}} municipios nuevos",
-    newVisitsMessage_one: "A partir de {{count, integer}} foto, sin salir de este dispositivo.",
-    newVisitsMessage_other: "A partir de {{count, integer}} fotos, sin salir de este dispositivo.",
+    newVisitsMessage_one: "En {{count, integer}} foto, revisada en este dispositivo.",
+    newVisitsMessage_other: "En {{count, integer}} fotos, revisadas en este dispositivo.",
     earlierDatesTitle_one: "{{count, integer}} fecha anterior",
     earlierDatesTitle_other: "{{count, integer}} fechas anteriores",
     earlierDatesMessage: "Ya están en tu mapa. Selecciona una visita para ponerle la fecha de tu primera foto allí.",
