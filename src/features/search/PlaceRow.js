@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, Text } from "react-native";
 import { AppIcon } from "../../../components/AppIcon";
-import { AppText } from "../../../components/AppText";
 import { ListRow } from "../../../components/ListRow";
 import { Silhouette } from "../../../components/maps/Silhouette";
 import { useDataset } from "../../context/ServicesContext";
@@ -47,8 +47,13 @@ export function PlaceRow({ place, query, onPress }) {
 
 function HighlightedLabel({ label, query }) {
   return splitLabelByMatch(label, query).map(({ text, isMatch }, index) => (
-    <AppText key={index} variant="label" weight={isMatch ? "700" : "400"}>
+    <Text key={index} style={isMatch ? styles.match : styles.remainder}>
       {text}
-    </AppText>
+    </Text>
   ));
 }
+
+const styles = StyleSheet.create({
+  match: { fontWeight: "700" },
+  remainder: { fontWeight: "400" },
+});

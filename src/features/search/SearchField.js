@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Searchbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppButton } from "../../../components/AppButton";
@@ -10,6 +10,8 @@ import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from "..
 
 // Longer than any place name.
 const MAX_QUERY_LENGTH = 200;
+// In a window narrower than this times the font scale, Cancel is an icon so that the field keeps its width.
+const MIN_WIDTH_FOR_CANCEL_TEXT = 280;
 
 function renderSearchIcon() {
   return <AppIcon name="magnify" />;
@@ -19,6 +21,7 @@ export function SearchField({ query, paddingHorizontal, onChangeQuery, onSubmit,
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { top } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
   const inputRef = useRef(null);
 
   function focusInput() {
@@ -64,7 +67,11 @@ export function SearchField({ query, paddingHorizontal, onChangeQuery, onSubmit,
         style={[styles.field, { backgroundColor: colors.track }]}
         inputStyle={[styles.input, { color: colors.text }]}
       />
-      <AppButton label={t("common.cancel")} variant="text" isCompact onPress={onCancel} style={styles.cancel} />
+      {width >= MIN_WIDTH_FOR_CANCEL_TEXT * fontScale ? (
+        <AppButton label={t("common.cancel")} variant="text" isCompact onPress={onCancel} style={styles.cancel} />
+      ) : (
+        <IconAction icon="close" label={t("common.cancel")} size={28} onPress={onCancel} style={styles.cancel} />
+      )}
     </View>
   );
 }
