@@ -29,6 +29,7 @@ export function OverlayMap({ ref, ...props }) {
   const [camera, setCamera] = useState(initialCamera);
   const isZoomed = !isNearHomeCamera(camera, homeCamera);
   const selectedMunicipality = selectedCode ? dataset.getMunicipality(selectedCode) : null;
+  const isSelectionVisited = visitedCodesByProvince[selectedMunicipality?.provinceCode]?.includes(selectedCode);
 
   const viewport = useMemo(() => getViewport(camera, size), [camera, size]);
   const frame = useMemo(
@@ -47,10 +48,6 @@ export function OverlayMap({ ref, ...props }) {
   function handleLongPress(coordinate) {
     const code = findCode(coordinate);
     if (code) onLongPressMunicipality(code);
-  }
-
-  function isVisited({ code, provinceCode }) {
-    return visitedCodesByProvince[provinceCode]?.includes(code) ?? false;
   }
 
   const revealSelection = useEffectEvent(() => {
@@ -86,13 +83,17 @@ export function OverlayMap({ ref, ...props }) {
       {selectedMunicipality && (
         <SelectionLayer
           // MapKit draws overlays in the order of their insertion, so the selection mounts again above new shapes.
-          key={`${viewport.bbox} ${isVisited(selectedMunicipality)}`}
+          key={`${viewport.bbox} ${isSelectionVisited}`}
           code={selectedCode}
-          isVisited={isVisited(selectedMunicipality)}
+          isVisited={isSelectionVisited}
           viewport={viewport}
         />
       )}
-      <DotLayer pointsPerDegree={camera.scale} selectedCode={selectedCode} isVisited={isVisited} />
+      <DotLayer
+        pointsPerDegree={camera.scale}
+        selectedCode={selectedCode}
+        visitedCodesByProvince={visitedCodesByProvince}
+      />
       {userPosition && <PositionLayer position={userPosition} />}
     </BaseMap>
   );

@@ -1,3 +1,4 @@
+import { getDotStyle } from "../../../../components/maps/getDotStyle";
 import { useAppTheme } from "../../../../components/theme";
 import { useServices } from "../../../context/ServicesContext";
 import { getDots } from "../../../geo/frame/getDots";
@@ -6,21 +7,21 @@ import { applyOpacity } from "./applyOpacity";
 const POSITION_RADIUS = 7.5;
 const ACCURACY_FILL_OPACITY = 0.2;
 
-/** The units that are too small to see or press at `pointsPerDegree`. `isVisited` takes `{ code, provinceCode }`. */
-export function DotLayer({ pointsPerDegree, selectedCode, isVisited }) {
+/** The units that are too small to see or press at `pointsPerDegree`. */
+export function DotLayer({ pointsPerDegree, selectedCode, visitedCodesByProvince }) {
   const { BaseMap, dataset } = useServices();
   const { colors } = useAppTheme();
   return getDots(dataset, { pointsPerDegree, selectedCode }).map((dot) => {
-    const isSelected = dot.code === selectedCode;
+    const { fill, stroke, strokeWidth } = getDotStyle(dot, { dataset, visitedCodesByProvince, selectedCode, colors });
     return (
       <BaseMap.Dot
-        key={`${dot.code} ${isSelected}`}
+        key={`${dot.code} ${dot.radius}`}
         testID={`overlay-dot-${dot.code}`}
         coordinate={dot.coordinate}
         radius={dot.radius}
-        fillColor={isVisited(dot) ? dataset.getProvince(dot.provinceCode).colorHex : colors.landFill}
-        strokeColor={isSelected ? colors.primary : colors.borderStroke}
-        strokeWidth={isSelected ? 3 : 0.6}
+        fillColor={fill}
+        strokeColor={stroke}
+        strokeWidth={strokeWidth}
       />
     );
   });
