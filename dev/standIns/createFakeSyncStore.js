@@ -1,4 +1,5 @@
 const copyAsJson = (value) => JSON.parse(JSON.stringify(value));
+const readVisits = (file) => (!file || file.skipReason ? [] : copyAsJson(file.visits));
 
 /**
  * An in-memory SyncStore. Fakes that share one `files` Map are installations on one iCloud account; its values are
@@ -21,7 +22,8 @@ export function createFakeSyncStore({ status = "on", failingMethods = [], files 
       checkAvailability("pullVisits");
       const allFiles = Array.from(files.values());
       return {
-        visits: copyAsJson(allFiles.flatMap((file) => (file.skipReason ? [] : file.visits))),
+        visits: allFiles.flatMap(readVisits),
+        ownVisits: readVisits(files.get(settings.fileName)),
         skipReasons: allFiles.flatMap((file) => file.skipReason ?? []),
       };
     },

@@ -16,21 +16,27 @@ import { visitsWritten } from "./visitsSlice";
 // `{ lastRun, isWaiting }` for each store, which its getState function identifies.
 const runQueues = new WeakMap();
 
-function hasUnpushedRecords(records, remoteRecords) {
-  return records.some((record) => {
+function hasUnpushedRecords(records, remoteVisits) {
+  const remoteRecords = indexRecords(remoteVisits);
+  return Object.values(records).some((record) => {
     const remoteRecord = remoteRecords.get(record.municipalityCode);
     return !remoteRecord || !areRecordsEqual(record, remoteRecord);
   });
 }
 
-async function pushChanges(dispatch, getState, syncStore, remoteRecords) {
-  const records = Object.values(selectVisitRecords(getState()));
+/** An outdated record in this installation's file can hold a note that the user has deleted on another device. */
+function hasOutdatedRecords(records, ownVisits) {
+  return ownVisits.some((visit) => !areRecordsEqual(records[visit.municipalityCode], visit));
+}
+
+async function pushChanges(dispatch, getState, syncStore, { visits, ownVisits }) {
+  const records = selectVisitRecords(getState());
   // Other files may only be removed once this installation's file holds everything that was merged from them.
   const isFileRemovalPending = selectIsFileRemovalPending(getState());
-  if (!isFileRemovalPending && !hasUnpushedRecords(records, remoteRecords)) return;
+  if (!isFileRemovalPending && !hasOutdatedRecords(records, ownVisits) && !hasUnpushedRecords(records, visits)) return;
 
   dispatch(pushStarted());
-  await syncStore.pushVisits(records.map(omitLocalFields));
+  await syncStore.pushVisits(Object.values(records).map(omitLocalFields));
   if (isFileRemovalPending) {
     const { remainingCount } = await syncStore.removeOtherFiles();
     if (remainingCount === 0) dispatch(otherFilesRemoved());
@@ -41,18 +47,17 @@ async function pushChanges(dispatch, getState, syncStore, remoteRecords) {
 async function exchangeVisits(dispatch, getState, { syncStore, clock }) {
   if ((await syncStore.getStatus()) !== "on") return { isAvailable: false };
 
-  const { visits, skipReasons } = await syncStore.pullVisits();
+  const { visits, ownVisits = [], skipReasons } = await syncStore.pullVisits();
   if (!selectIsSyncEnabled(getState())) return { isAvailable: true };
 
   // There is no await between reading the local records and writing the merge, so no edit can be overwritten.
-  const remoteRecords = indexRecords(visits);
-  const records = mergeRemoteRecords(selectVisitRecords(getState()), remoteRecords);
+  const records = mergeRemoteRecords(selectVisitRecords(getState()), visits);
   if (records.length > 0) dispatch(visitsWritten({ records, cause: "sync" }));
 
   // The first push waits for a complete pull. Until then, Undo of a mark cannot unmark another device's visit.
   const isDownloading = skipReasons.includes("notDownloaded");
   const isFirstPullIncomplete = isDownloading && selectLastSyncedAt(getState()) === null;
-  if (!isFirstPullIncomplete) await pushChanges(dispatch, getState, syncStore, remoteRecords);
+  if (!isFirstPullIncomplete) await pushChanges(dispatch, getState, syncStore, { visits, ownVisits });
 
   return {
     isAvailable: true,

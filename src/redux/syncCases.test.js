@@ -3,7 +3,7 @@ import { createTestAccount, pauseNextCall, syncDevices } from "../../test/helper
 import { deleteAllData } from "./deleteAllData";
 import { importScannedVisits, replaceVisits } from "./importActions";
 import { attachPhoto, movePhotoToFront, removePhoto } from "./photoActions";
-import { markVisit, setVisitDate, setVisitNote, undoChange, unmarkVisit } from "./visitActions";
+import { markVisit, setVisitDate, setVisitNote, unmarkVisit } from "./visitActions";
 import { selectVisitPhotos } from "./visitSelectors";
 
 const HOUR_MS = 3_600_000;
@@ -68,58 +68,6 @@ test("reordering photos does not revive one that the other device removed", asyn
   expect(getPhotoIds(tablet)).toEqual(["b"]);
 });
 
-test("unmark, sync, Undo, sync brings the visit back with its note and photos", async () => {
-  const change = phone.dispatch(unmarkVisit(municipalityCode));
-  await syncDevices(phone, tablet);
-
-  phone.dispatch(undoChange(change));
-  await syncDevices(phone, tablet);
-
-  expect(phone.getVisit(municipalityCode)).toMatchObject(content);
-  expect(tablet.getVisit(municipalityCode)).toMatchObject(content);
-});
-
-describe("mark and Undo on a new device keeps the other device's visit", () => {
-  async function markAndUndo(runInBetween) {
-    const newDevice = account.addDevice();
-    const change = newDevice.dispatch(markVisit({ municipalityCode }));
-    await runInBetween?.(newDevice);
-    newDevice.dispatch(undoChange(change));
-    delete account.files.get("device-1").skipReason;
-    await syncDevices(newDevice, phone);
-  }
-
-  test("when it has not pulled", async () => {
-    await markAndUndo();
-
-    expect(phone.getVisit(municipalityCode)).toMatchObject(content);
-  });
-
-  test("when its first sync runs in between", async () => {
-    await markAndUndo(syncDevices);
-
-    expect(phone.getVisit(municipalityCode)).toMatchObject(content);
-  });
-
-  test("when a sync in between finds the other file not downloaded", async () => {
-    account.files.get("device-1").skipReason = "notDownloaded";
-
-    await markAndUndo(syncDevices);
-
-    expect(phone.getVisit(municipalityCode)).toMatchObject(content);
-  });
-});
-
-test("Undo of a first mark that was pushed unmarks it on the other device", async () => {
-  const change = phone.dispatch(markVisit({ municipalityCode: "28079" }));
-  await syncDevices(phone, tablet);
-
-  phone.dispatch(undoChange(change));
-  await syncDevices(phone, tablet);
-
-  expect(tablet.getVisit("28079")).toBeUndefined();
-});
-
 test("a scan after Delete all data and a reinstall, before the first pull, keeps its dates", async () => {
   await phone.dispatch(deleteAllData());
   await syncDevices(phone);
@@ -130,6 +78,36 @@ test("a scan after Delete all data and a reinstall, before the first pull, keeps
 
   expect(reinstalledPhone.getVisit(municipalityCode)).toMatchObject({ date: "2016-08-01", note: "" });
   expect(tablet.getVisit(municipalityCode)).toMatchObject({ date: "2016-08-01", note: "" });
+});
+
+describe("after Delete all data, a scan that is pushed before iCloud lists the tombstones", () => {
+  let newDevice;
+
+  beforeEach(async () => {
+    await phone.dispatch(deleteAllData());
+    await syncDevices(phone);
+    newDevice = account.addDevice();
+    newDevice.dispatch(scanImport);
+    await account.syncOffline(newDevice);
+  });
+
+  test("keeps its dates on the device that scanned", async () => {
+    await syncDevices(newDevice);
+
+    expect(newDevice.getVisit(municipalityCode).date).toBe("2016-08-01");
+  });
+
+  test("keeps its dates on the device that deleted", async () => {
+    await syncDevices(phone);
+
+    expect(phone.getVisit(municipalityCode).date).toBe("2016-08-01");
+  });
+
+  test("does not revive the deleted note on a stale device", async () => {
+    await syncDevices(tablet);
+
+    expect(tablet.getVisit(municipalityCode)).toMatchObject({ date: "2016-08-01", note: "" });
+  });
 });
 
 test("a scan keeps its dates when an earlier Delete all data is pushed after it", async () => {

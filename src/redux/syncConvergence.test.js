@@ -31,7 +31,10 @@ const clockOffsets = fc.array(fc.constantFrom(0, -1000, -3_600_000, 86_400_000, 
 function createStepsArbitrary(operationNames) {
   const step = fc.record({
     deviceIndex: fc.nat(2),
-    operationName: fc.oneof({ arbitrary: fc.constantFrom(...operationNames), weight: 2 }, fc.constant("sync")),
+    operationName: fc.oneof(
+      { arbitrary: fc.constantFrom(...operationNames), weight: 2 },
+      fc.constantFrom("sync", "sync", "syncOffline"),
+    ),
     failingMethods: fc.constantFrom([], [], [], ["pullVisits"], ["pushVisits"], ["removeOtherFiles"]),
     undownloadedFileName: fc.constantFrom(null, null, null, "device-1", "device-2", "device-3"),
     input: fc.record({
@@ -63,6 +66,7 @@ async function runSteps(clockOffsetsMs, steps, firstDeviceVisits = []) {
     const { dispatch } = devices[deviceIndex];
     setFailures(failures);
     if (operationName === "sync") await dispatch(syncNow());
+    else if (operationName === "syncOffline") await account.syncOffline(devices[deviceIndex]);
     else if (operationName === "deleteAll") await dispatch(deleteAllData());
     else if (operationName === "undo") dispatch(undoChange(changesByDevice[deviceIndex].pop()));
     else changesByDevice[deviceIndex].push(dispatch(WRITE_ACTIONS[operationName](input)));
@@ -105,7 +109,7 @@ test("converged devices stop pushing", async () => {
 
 test("a note that no device edits or deletes reaches all of them", async () => {
   const visit = buildVisit({ municipalityCode: "45168", note: "Sunset" });
-  const otherSteps = createStepsArbitrary(["mark", "scan", "setDate", "attachPhoto", "removePhoto"]);
+  const otherSteps = createStepsArbitrary(["mark", "scan", "setDate", "attachPhoto", "removePhoto", "undo"]);
   const property = fc.asyncProperty(clockOffsets, otherSteps, async (offsets, steps) => {
     const devices = await runSteps(offsets, steps, [visit]);
 

@@ -5,6 +5,7 @@ import { editRecord, markRecord, unmarkRecord } from "../visits/visitEdits";
 import { isLiveRecord } from "../visits/visitRecord";
 import { isValidNote } from "../visits/visitSchema";
 import { selectPushCount } from "./syncSlice";
+import { selectVisitRecords } from "./visitSelectors";
 import { updateVisit, writeVisits } from "./writeVisits";
 
 /** An omitted `date` means today, and null means unknown. Ignores a visited municipality and a future date. */
@@ -38,20 +39,21 @@ export function setVisitNote({ municipalityCode, note }) {
 
 /** Reverts a change that another thunk returned during this launch. */
 export function undoChange(change) {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { clock }) => {
     if (!change) return null;
 
-    // A first mark that was never pushed leaves no tombstone, which would unmark a visit that is yet to be pulled.
-    const wasPushed = selectPushCount(getState()) !== change.pushCount;
-    const isRemovable = (entry) => entry.before === undefined && !wasPushed;
-    const removedCodes = change.entries.filter(isRemovable).map((entry) => entry.after.municipalityCode);
+    const records = selectVisitRecords(getState());
+    const context = { wasPushed: selectPushCount(getState()) !== change.pushCount, now: clock.getNow() };
+    const revertedRecords = [];
+    const removedCodes = [];
+    for (const entry of change.entries) {
+      const record = records[entry.after.municipalityCode];
+      if (!record) continue;
 
-    const planRecords = (records, now) =>
-      change.entries.flatMap((entry) => {
-        const record = records[entry.after.municipalityCode];
-        const revertedRecord = record && !isRemovable(entry) ? revertRecord(record, entry, now) : record;
-        return revertedRecord === record ? [] : revertedRecord;
-      });
-    return dispatch(writeVisits("undo", planRecords, removedCodes));
+      const revertedRecord = revertRecord(record, entry, context);
+      if (!revertedRecord) removedCodes.push(record.municipalityCode);
+      else if (revertedRecord !== record) revertedRecords.push(revertedRecord);
+    }
+    return dispatch(writeVisits("undo", () => revertedRecords, removedCodes));
   };
 }

@@ -145,6 +145,16 @@ describe("undoChange", () => {
     expect(selectVisitRecords(store.getState())).toEqual({});
   });
 
+  test("keeps a visit that was given a note after the mark", () => {
+    const store = createTestStore();
+    const change = store.dispatch(markVisit({ municipalityCode }));
+    store.dispatch(setVisitNote({ municipalityCode, note: "Sunset" }));
+
+    store.dispatch(undoChange(change));
+
+    expect(getRecord(store)).toMatchObject({ deleted: false, note: "Sunset" });
+  });
+
   test("edits only `deleted` after an unmark", () => {
     const store = createTestStore({ visits: [visit] });
 

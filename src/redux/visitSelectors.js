@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { getVisiblePhotos, isBlankRecord, isLiveRecord } from "../visits/visitRecord";
+import { getVisiblePhotos, isBlankTombstone, isLiveRecord } from "../visits/visitRecord";
 
 const NO_PHOTOS = [];
 
@@ -22,5 +22,5 @@ export const selectVisitPhotos = createSelector(
 export function selectWasUnmarkedByUser(state, municipalityCode) {
   const record = selectVisitRecords(state)[municipalityCode];
   if (!record?.deleted) return false;
-  return !isBlankRecord(record) || record.fieldUpdatedAt.deleted > record.fieldUpdatedAt.date;
+  return !isBlankTombstone(record) || record.fieldUpdatedAt.deleted > record.fieldUpdatedAt.date;
 }

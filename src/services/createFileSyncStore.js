@@ -98,6 +98,7 @@ export function createFileSyncStore({ cloudStorage, storage, idGenerator }) {
       const files = Array.from(pulledFiles.values());
       return {
         visits: files.flatMap((file) => file.visits ?? []),
+        ownVisits: pulledFiles.get(await getOwnFileName())?.visits ?? [],
         skipReasons: files.flatMap((file) => file.skipReason ?? []),
       };
     },

@@ -1,7 +1,15 @@
 import { areRecordsEqual } from "./compareRecords";
 import { mergeVisit } from "./mergeVisit";
-import { supersedeField, supersedePhoto, upsertPhotos } from "./stampRecord";
-import { findPhoto, getLivePhotos, isBlankRecord, normalizeVisit, omitLocalFields } from "./visitRecord";
+import { stampFields, supersedeField, supersedePhoto, upsertPhotos } from "./stampRecord";
+import { getNextTimestamp } from "./timestamps";
+import {
+  findPhoto,
+  getLivePhotos,
+  isBlankTombstone,
+  isLiveRecord,
+  normalizeVisit,
+  omitLocalFields,
+} from "./visitRecord";
 
 /** Local photo fields from another device or from a file mean nothing here. */
 function normalizeRemoteVisit(visit) {
@@ -24,8 +32,11 @@ export function indexRemoteVisits(visits) {
   return indexRecords(visits.map(normalizeRemoteVisit));
 }
 
-/** Restamps the non-empty fields of `liveRecord` above those that a tombstone contributed to `mergedRecord`. */
-function restampLiveFields(mergedRecord, liveRecord) {
+/** Merges the two. If `liveRecord` wins, its non-empty fields are restamped above those of `tombstone`. */
+function mergeWithTombstone(liveRecord, tombstone) {
+  const mergedRecord = mergeVisit(liveRecord, tombstone);
+  if (mergedRecord.deleted) return mergedRecord;
+
   const revivedPhotos = getLivePhotos(liveRecord).flatMap(({ id, assetId, creationTime, order }) => {
     const photo = findPhoto(mergedRecord, id);
     return photo.deleted ? supersedePhoto(photo, { assetId, creationTime, order, deleted: false }) : [];
@@ -35,26 +46,63 @@ function restampLiveFields(mergedRecord, liveRecord) {
   return upsertPhotos(withNote, revivedPhotos);
 }
 
-function mergeRemoteRecord(localRecord, remoteRecord) {
-  const mergedRecord = mergeVisit(localRecord, remoteRecord);
-  if (mergedRecord.deleted) return mergedRecord;
-  if (remoteRecord.deleted) return restampLiveFields(mergedRecord, localRecord);
-  // This device merges first, so the other one never pulls the tombstone and cannot restamp its own fields.
-  if (localRecord.deleted && isBlankRecord(localRecord)) return restampLiveFields(mergedRecord, remoteRecord);
-  return mergedRecord;
+/** "Delete all data" also leaves blank tombstones, but it stamps the note together with `deleted`. */
+function isUndoneMark(record) {
+  return isBlankTombstone(record) && record.fieldUpdatedAt.note < record.fieldUpdatedAt.deleted;
 }
 
-/** Merges the Map `remoteRecords` into `records` (an object by code) and returns the records that change. */
-export function mergeRemoteRecords(records, remoteRecords) {
+/**
+ * Returns the visits among `versions` that an Undo would unmark although its device never pulled them, with `deleted`
+ * restamped. A merge keeps the lowest `createdAt`, so a tombstone with a greater one has not merged the visit.
+ */
+function restampOverUndoneMarks(versions) {
+  const tombstones = indexRecords(versions.filter(isUndoneMark));
+  const otherVersions = versions.filter(
+    (version) => tombstones.has(version.municipalityCode) && !isUndoneMark(version),
+  );
+  return Array.from(indexRecords(otherVersions).values()).flatMap((record) => {
+    const tombstone = tombstones.get(record.municipalityCode);
+    if (record.deleted || record.createdAt >= tombstone.createdAt || !mergeVisit(record, tombstone).deleted) return [];
+    return stampFields(record, { deleted: false }, getNextTimestamp(tombstone.fieldUpdatedAt.deleted));
+  });
+}
+
+/**
+ * Returns a Map by code of the live `versions` that win over a blank tombstone among them, restamped. It needs the
+ * versions unmerged: a plain merge of all files blanks the date of a visit that was made after "Delete all data".
+ */
+function restampOverBlankTombstones(versions) {
+  const tombstones = indexRecords(versions.filter(isBlankTombstone));
+  const liveVersions = versions.filter((version) => !version.deleted && tombstones.has(version.municipalityCode));
+  return indexRecords(
+    liveVersions
+      .map((version) => mergeWithTombstone(version, tombstones.get(version.municipalityCode)))
+      .filter(isLiveRecord),
+  );
+}
+
+function mergeRemoteRecord(localRecord, remoteRecord) {
+  if (!localRecord) return normalizeRemoteVisit(remoteRecord);
+  if (areRecordsEqual(localRecord, remoteRecord)) return localRecord;
+
+  const mergeRecords = remoteRecord.deleted ? mergeWithTombstone : mergeVisit;
+  return mergeRecords(localRecord, normalizeRemoteVisit(remoteRecord));
+}
+
+/**
+ * Merges the array `remoteVersions`, which can hold several records of one municipality, into `records` (an object by
+ * code). Returns the records that change.
+ */
+export function mergeRemoteRecords(records, remoteVersions) {
+  const versions = remoteVersions.concat(Object.values(records));
+  const restampedRecords = restampOverBlankTombstones(versions.concat(restampOverUndoneMarks(versions)));
   const changedRecords = [];
-  remoteRecords.forEach((remoteRecord, municipalityCode) => {
+  indexRecords(remoteVersions).forEach((remoteRecord, municipalityCode) => {
     const localRecord = records[municipalityCode];
-    if (!localRecord) {
-      changedRecords.push(normalizeRemoteVisit(remoteRecord));
-    } else if (!areRecordsEqual(localRecord, remoteRecord)) {
-      const mergedRecord = mergeRemoteRecord(localRecord, normalizeRemoteVisit(remoteRecord));
-      if (!areRecordsEqual(localRecord, mergedRecord)) changedRecords.push(mergedRecord);
-    }
+    const restampedRecord = restampedRecords.get(municipalityCode);
+    let mergedRecord = mergeRemoteRecord(localRecord, remoteRecord);
+    if (restampedRecord) mergedRecord = mergeRemoteRecord(mergedRecord, restampedRecord);
+    if (!localRecord || !areRecordsEqual(localRecord, mergedRecord)) changedRecords.push(mergedRecord);
   });
   return changedRecords;
 }

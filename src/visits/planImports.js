@@ -50,14 +50,12 @@ function adoptLocalPhotoIds(backupRecord, localRecord) {
   return { ...backupRecord, photos: sortPhotos(photos) };
 }
 
-function indexBackupVisits(records, visits) {
-  const backupRecords = indexRemoteVisits(visits);
-  backupRecords.forEach((backupRecord, municipalityCode) => {
-    if (backupRecord.photos.length > 0 && records[municipalityCode]) {
-      backupRecords.set(municipalityCode, adoptLocalPhotoIds(backupRecord, records[municipalityCode]));
-    }
+/** Returns one complete record per municipality of `visits`. */
+function buildBackupRecords(records, visits) {
+  return Array.from(indexRemoteVisits(visits).values(), (backupRecord) => {
+    const localRecord = records[backupRecord.municipalityCode];
+    return localRecord && backupRecord.photos.length > 0 ? adoptLocalPhotoIds(backupRecord, localRecord) : backupRecord;
   });
-  return backupRecords;
 }
 
 /** Edits every field and photo of `record` to its value in `backupRecord`. */
@@ -74,14 +72,14 @@ function restoreRecord(record, backupRecord, now) {
 }
 
 function restoreVisits(records, visits, now) {
-  return Array.from(indexBackupVisits(records, visits).values())
+  return buildBackupRecords(records, visits)
     .filter(isLiveRecord)
     .map((backupRecord) => restoreRecord(records[backupRecord.municipalityCode] ?? backupRecord, backupRecord, now));
 }
 
 /** Merges `visits` by the same rules as a sync. */
 export function planBackupMerge(records, visits) {
-  return mergeRemoteRecords(records, indexBackupVisits(records, visits));
+  return mergeRemoteRecords(records, buildBackupRecords(records, visits));
 }
 
 /** Returns the live `visits` that a merge leaves unmarked because their local tombstone is newer. */

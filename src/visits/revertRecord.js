@@ -1,6 +1,6 @@
-import { haveSameContent } from "./compareRecords";
-import { getEditTimestamp, stampFields, supersedeSource, upsertPhotos } from "./stampRecord";
-import { STAMPED_FIELDS, createEmptyRecord, findPhoto } from "./visitRecord";
+import { areRecordsEqual, haveSameContent } from "./compareRecords";
+import { getEditTimestamp, stampFields, supersedeField, supersedeSource, upsertPhotos } from "./stampRecord";
+import { STAMPED_FIELDS, createEmptyRecord, findPhoto, isLiveRecord } from "./visitRecord";
 
 function haveSamePosition(firstPhoto, secondPhoto) {
   return firstPhoto.deleted === secondPhoto.deleted && firstPhoto.order === secondPhoto.order;
@@ -27,14 +27,24 @@ function revertFields(record, before, after, now) {
   return upsertPhotos(stampFields(withSource, previousValues, updatedAt), stampedPhotos);
 }
 
+/** A new tombstone unmarks on every device, so it is written only for a pushed mark that nothing has changed since. */
+function revertMark(record, { before, after }, { wasPushed, now }) {
+  if (record.deleted || !haveSameContent(record, after)) return record;
+  if (!wasPushed) return before;
+  // A difference in the timestamps alone means that a pull has merged another device's visit into the record.
+  if (!areRecordsEqual(record, after)) return record;
+  if (before) return revertFields(record, before, after, now);
+  // The note gets a lower timestamp than `deleted`, which tells this tombstone from one of "Delete all data".
+  return revertFields(supersedeField(record, "note", ""), createEmptyRecord(after), after, now);
+}
+
 /**
  * Undoes the write that turned `before` (undefined for a first mark) into `after`, as an edit of exactly the fields
  * that it changed. A field of `record` that has changed again since keeps its newer value.
+ * Returns undefined when the municipality must have no record.
  */
-export function revertRecord(record, { before, after }, now) {
-  if (before) return revertFields(record, before, after, now);
-
-  // A pull has since shown that another device already had this visit, so the mark did not create it.
-  const holdsOlderVisit = record.createdAt < after.createdAt && !haveSameContent(record, after);
-  return holdsOlderVisit ? record : revertFields(record, createEmptyRecord(after), after, now);
+export function revertRecord(record, { before, after }, { wasPushed, now }) {
+  return isLiveRecord(before)
+    ? revertFields(record, before, after, now)
+    : revertMark(record, { before, after }, { wasPushed, now });
 }

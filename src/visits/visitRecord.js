@@ -63,8 +63,8 @@ export function isLiveRecord(record) {
   return record !== undefined && !record.deleted;
 }
 
-export function isBlankRecord(record) {
-  return record.date === null && record.note === "" && record.photos.every((photo) => photo.deleted);
+export function isBlankTombstone(record) {
+  return record.deleted && record.date === null && record.note === "" && record.photos.every((photo) => photo.deleted);
 }
 
 export function findPhoto(record, photoId) {

@@ -75,7 +75,7 @@ const FILE_PHOTO_RULES = {
 const FILE_VISIT_RULES = {
   municipalityCode: isString,
   date: isValidVisitDate,
-  note: isValidNote,
+  note: allowMissing(isValidNote),
   source: isSource,
   createdAt: isDateTime,
   updatedAt: isDateTime,

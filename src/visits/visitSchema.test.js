@@ -11,6 +11,10 @@ describe("visitListSchema", () => {
     expect(visitListSchema.isValidSync([basicVisit])).toBe(true);
   });
 
+  test.each([null, undefined])("accepts the note %s", (note) => {
+    expect(visitListSchema.isValidSync([{ ...basicVisit, note }])).toBe(true);
+  });
+
   test("counts an emoji as one character of the note", () => {
     expect(visitListSchema.isValidSync([{ ...basicVisit, note: "\u{1f3f0}".repeat(MAX_NOTE_LENGTH) }])).toBe(true);
   });

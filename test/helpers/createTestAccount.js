@@ -24,7 +24,17 @@ export function createTestAccount() {
     nowMs += durationMs;
   }
 
-  return { files, addDevice, advanceClock };
+  /** Syncs `device` against an empty container, as iCloud does offline. Its file then joins the other ones. */
+  async function syncOffline(device) {
+    const uploadedFiles = new Map(files);
+    files.clear();
+    await syncDevices(device);
+    uploadedFiles.forEach((file, fileName) => {
+      if (!files.has(fileName)) files.set(fileName, file);
+    });
+  }
+
+  return { files, addDevice, advanceClock, syncOffline };
 }
 
 /** Runs one sync on each device, in argument order. */
