@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { AppButton } from "../components/AppButton";
 import { ExportRawDataButton } from "./ExportRawDataButton";
 import { FailureLayout } from "./FailureLayout";
+import { OpenReadableDataButton } from "./OpenReadableDataButton";
 
 /** `reason` is that of a StoredDataError. */
 export function StoredDataErrorScreen({ reason, onRetry }) {
@@ -14,6 +15,7 @@ export function StoredDataErrorScreen({ reason, onRetry }) {
     >
       <AppButton label={t("common.retry")} onPress={onRetry} />
       <ExportRawDataButton />
+      {reason === "corrupt" && <OpenReadableDataButton onQuarantined={onRetry} />}
     </FailureLayout>
   );
 }

@@ -1,3 +1,5 @@
+const corruptData = { standIns: { storage: { entries: { "persist:visits": '{"version":1,"sta' } } } };
+
 export const appScenarios = {
   "app-splash": {
     staysOnSplash: true,
@@ -5,7 +7,14 @@ export const appScenarios = {
       services.storage.getAllKeys = () => new Promise(() => {});
     },
   },
-  "app-data-corrupt": { standIns: { storage: { entries: { "persist:visits": '{"version":1,"sta' } } } },
+  "app-data-corrupt": corruptData,
+  "app-data-recovery": {
+    ...corruptData,
+    async play({ screen, user, t }) {
+      await user.click(await screen.findByText(t("common.storedData.recovery.action")));
+      await screen.findByText(t("common.storedData.recovery.title"));
+    },
+  },
   "app-data-newer": { standIns: { storage: { entries: { "persist:visits": '{"version":2}' } } } },
   "app-data-read-failed": { standIns: { storage: { failingMethods: ["getAllKeys"] } } },
   "app-write-failed": {

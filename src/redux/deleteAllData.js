@@ -1,6 +1,7 @@
 import { getPhotoIndex } from "../photos/photoIndex";
 import { eraseRecord } from "../visits/visitEdits";
 import { allDataDeleted } from "./allDataDeleted";
+import { removeQuarantinedData } from "./persistence/quarantine";
 import { syncNow } from "./syncActions";
 import { wikipediaApi } from "./wikipediaApi";
 import { writeVisits } from "./writeVisits";
@@ -8,7 +9,7 @@ import { writeVisits } from "./writeVisits";
 /**
  * Replaces every visit with a blank tombstone and removes all other user data from this device. The sync run that
  * pushes the tombstones, now or later, also removes other installations' files.
- * Rejects, after every other step has run, when a local file or the photo index cannot be removed.
+ * Rejects, after every other step has run, when a local file or a storage key cannot be removed.
  */
 export function deleteAllData() {
   return async (dispatch, getState, services) => {
@@ -25,6 +26,7 @@ export function deleteAllData() {
 
     const steps = [
       getPhotoIndex(services).clear(),
+      removeQuarantinedData(services.storage),
       services.photoFiles.deleteAllCopies(),
       services.photoFiles.clearImageCache(),
       services.files.clearCache(),

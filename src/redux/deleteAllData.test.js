@@ -4,6 +4,7 @@ import { createFakeStorage } from "../../dev/standIns/createFakeStorage";
 import { createTestAccount, syncDevices } from "../../test/helpers/createTestAccount";
 import { createTestStore } from "../../test/helpers/createTestStore";
 import { deleteAllData } from "./deleteAllData";
+import { quarantineCorruptData } from "./persistence/quarantine";
 import { selectSettings, setSyncEnabled } from "./settingsSlice";
 import { markVisit, unmarkVisit } from "./visitActions";
 import { selectVisitRecords, selectWasUnmarkedByUser } from "./visitSelectors";
@@ -53,6 +54,16 @@ describe("on one device", () => {
     await store.dispatch(deleteAllData());
 
     expect(store.services.storage.getEntries()).toEqual({});
+  });
+
+  test("removes quarantined values", async () => {
+    const storage = createFakeStorage({ entries: { "visits:45:1": '[{"note":"Sunset' } });
+    const store = createTestStore({ services: { storage } });
+    await quarantineCorruptData(store.services);
+
+    await store.dispatch(deleteAllData());
+
+    expect(JSON.stringify(storage.getEntries())).not.toContain("Sunset");
   });
 
   test.each([
@@ -132,6 +143,15 @@ describe("with another device", () => {
     await syncDevices(tablet, phone, newDevice);
 
     expect(newDevice.getVisit("28079")).toBeDefined();
+  });
+
+  test("a device that uploads its notes after the deletion erases them in its next sync", async () => {
+    await deleteAndSync();
+    await account.syncOffline(tablet);
+
+    await syncDevices(tablet);
+
+    expect(JSON.stringify(Array.from(account.files))).not.toContain(visit.note);
   });
 
   test("removes other files only once", async () => {

@@ -103,6 +103,15 @@ describe("unreadable stored data", () => {
     expect(services.storage.getEntries()).toEqual(expectedEntries);
   });
 
+  test.each(["persist:wikiCache", "persist:recentSearches", "persist:completions"])(
+    "a truncated %s does not block the visits",
+    async (key) => {
+      const { store } = await openStore(createServices(truncateEntry(key)));
+
+      expect(selectVisit(store.getState(), TOLEDO_CODE)).toBeDefined();
+    },
+  );
+
   test("opens on a retry once reads work again", async () => {
     const services = createServices({ failingMethods: ["getItem"] });
     await expect(openStore(services)).rejects.toThrow('key "persist:visits"');

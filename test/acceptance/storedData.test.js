@@ -14,6 +14,11 @@ const truncatedStorage = { entries: { ...entries, "persist:visits": entries["per
 const newerStorage = { entries: { ...entries, "persist:visits": '{"version":2}' } };
 const unreadableStorage = { entries, failingMethods: ["getItem"] };
 
+async function confirmRecovery(user) {
+  await user.press(screen.getByRole("button", { name: "Open what can be read" }));
+  await user.press(await screen.findByRole("button", { name: "Open" }));
+}
+
 describe.each([
   ["truncated stored JSON", truncatedStorage, /Part of it is damaged/],
   ["a failing read", unreadableStorage, /didn’t let Lindes read it/],
@@ -56,6 +61,34 @@ test("Export raw data shares a file with the stored notes", async () => {
   await advanceTime(0);
 
   expect(services.files.readCacheFile(services.sharing.sharedFiles[0].uri)).toContain(NOTE);
+});
+
+test("Open what can be read shows the intact visits", async () => {
+  const { user } = await renderApp({
+    standIns: { storage: truncatedStorage },
+    routes: [{ name: "Detail", params: { municipalityCode: TOLEDO_CODE } }],
+  });
+
+  await confirmRecovery(user);
+
+  expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
+});
+
+test("Open what can be read reports a failed write", async () => {
+  const { user } = await renderApp({ standIns: { storage: { ...truncatedStorage, failingMethods: ["setItem"] } } });
+
+  await confirmRecovery(user);
+
+  expect(await screen.findByText(/couldn’t be set aside/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["a failing read", unreadableStorage],
+  ["a newer format version", newerStorage],
+])("Open what can be read is not offered for %s", async (_description, storage) => {
+  await renderApp({ standIns: { storage } });
+
+  expect(screen.queryByRole("button", { name: "Open what can be read" })).not.toBeOnTheScreen();
 });
 
 describe("when storage refuses a write", () => {

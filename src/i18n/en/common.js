@@ -30,6 +30,14 @@ export const common = {
     newerVersion: "It was saved by a newer version of Lindes. Nothing has been changed. Update the app to open it.",
     export: "Export raw data",
     exportFailed: "The data couldn’t be exported. Restart the device and try again.",
+    recovery: {
+      action: "Open what can be read",
+      title: "Open without the damaged part?",
+      message:
+        "Lindes sets that part aside, unchanged. Export the raw data first if you want your own copy. If visits are missing afterwards, sync with iCloud or import a backup in Settings to bring them back.",
+      confirm: "Open",
+      failed: "The damaged part couldn’t be set aside. Free up some space and try again.",
+    },
   },
   unexpectedError: {
     title: "Something went wrong",

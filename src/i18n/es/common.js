@@ -29,8 +29,16 @@ export const common = {
     readFailed: "El dispositivo no ha dejado leerlos. No se ha cambiado nada. Vuelve a intentarlo o reinícialo.",
     newerVersion:
       "Los guardó una versión más reciente de Lindes. No se ha cambiado nada. Actualiza la app para abrirlos.",
-    export: "Exportar los datos en bruto",
+    export: "Exportar datos en bruto",
     exportFailed: "No se han podido exportar los datos. Reinicia el dispositivo y vuelve a intentarlo.",
+    recovery: {
+      action: "Abrir lo que se pueda leer",
+      title: "¿Abrir sin la parte dañada?",
+      message:
+        "Lindes la guardará aparte, sin tocarla. Si quieres tu propia copia, exporta antes los datos en bruto. Si después faltan visitas, sincroniza con iCloud o importa una copia de seguridad en Ajustes para recuperarlas.",
+      confirm: "Abrir",
+      failed: "No se ha podido apartar lo dañado. Libera espacio y vuelve a intentarlo.",
+    },
   },
   unexpectedError: {
     title: "Algo ha ido mal",
@@ -38,7 +46,7 @@ export const common = {
     reopen: "Volver al mapa",
   },
   writeFailure: {
-    title: "Tus últimos cambios aún no se han guardado",
-    message: "Libera espacio en este dispositivo. Lindes lo seguirá intentando mientras esté abierta.",
+    title: "Hay cambios sin guardar",
+    message: "Libera espacio en el dispositivo. Lindes lo reintenta mientras siga abierta.",
   },
 };

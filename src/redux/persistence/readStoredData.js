@@ -2,7 +2,7 @@ import { array, boolean, number, object, string } from "yup";
 import { parseStoredJson } from "../../visits/parseStoredJson";
 import { StoredDataError } from "../../visits/StoredDataError";
 import { recordListSchema } from "../../visits/visitSchema";
-import { PERSISTED_SLICES } from "./persistedSlices";
+import { DISPOSABLE_SLICES, DURABLE_SLICES } from "./persistedSlices";
 import { MANIFEST_KEY, STORAGE_VERSION, getShardKeys, getSliceKey, isShardKey } from "./storedFormat";
 
 const STATE_SCHEMAS = {
@@ -35,33 +35,41 @@ async function readJson(storage, key, schema) {
   return parseStoredJson(text, { name: key, schema, maxVersion: STORAGE_VERSION });
 }
 
-async function readSliceState(storage, sliceName) {
+export async function readSliceState(storage, sliceName) {
   const schema = object({
     version: number().required().oneOf([STORAGE_VERSION]),
-    state: (STATE_SCHEMAS[sliceName] ?? object()).required(),
+    state: STATE_SCHEMAS[sliceName].required(),
   });
   const entry = await readJson(storage, getSliceKey(sliceName), schema);
   return entry.state;
 }
 
+export function readShard(storage, key) {
+  return readJson(storage, key, recordListSchema);
+}
+
 async function readRecords(storage, shardRevisions) {
   const records = {};
   for (const key of getShardKeys(shardRevisions)) {
-    const shard = await readJson(storage, key, recordListSchema);
-    for (const record of shard) records[record.municipalityCode] = record;
+    for (const record of await readShard(storage, key)) records[record.municipalityCode] = record;
   }
   return records;
 }
 
 /**
- * Reads and validates everything, and writes nothing. Resolves to `{ sliceStates, shardRevisions }`, where a slice
- * that was never saved is absent and `shardRevisions` is null before the first visit. Rejects with StoredDataError.
+ * Reads and validates everything, and writes nothing. Resolves to `{ sliceStates, shardRevisions }`, or rejects with
+ * StoredDataError. The state is undefined for a slice that was never saved and for an unreadable disposable one.
+ * `shardRevisions` is null before the first visit.
  */
 export async function readStoredData(storage) {
   const keys = await readStorage("the list of keys", () => storage.getAllKeys());
+  const isStored = ({ name }) => keys.includes(getSliceKey(name));
   const sliceStates = {};
-  for (const { name } of PERSISTED_SLICES) {
-    if (keys.includes(getSliceKey(name))) sliceStates[name] = await readSliceState(storage, name);
+  for (const { name } of DURABLE_SLICES.filter(isStored)) {
+    sliceStates[name] = await readSliceState(storage, name);
+  }
+  for (const { name } of DISPOSABLE_SLICES.filter(isStored)) {
+    sliceStates[name] = await readSliceState(storage, name).catch(() => undefined);
   }
 
   const shardRevisions = sliceStates.visits?.shardRevisions ?? null;

@@ -13,12 +13,17 @@ export function getSliceKey(sliceName) {
 export const MANIFEST_KEY = getSliceKey("visits");
 
 /** A shard holds the records whose codes share their first two digits, which is one province. */
-export function getShardId(municipalityCode) {
+function getShardId(municipalityCode) {
   return municipalityCode.slice(0, 2);
 }
 
 export function getShardKey(shardId, revision) {
   return `${SHARD_KEY_PREFIX}${shardId}:${revision}`;
+}
+
+export function parseShardKey(key) {
+  const [shardId, revision] = key.slice(SHARD_KEY_PREFIX.length).split(":");
+  return { shardId, revision: Number(revision) };
 }
 
 export function getShardKeys(shardRevisions) {
