@@ -2,31 +2,22 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { Switch } from "react-native-paper";
 import { useDispatch, useSelector } from "react-redux";
-import { Badge } from "../../../components/Badge";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
 import { RowDivider } from "../../../components/RowDivider";
 import { useAppTheme } from "../../../components/theme";
-import { useFormatters } from "../../i18n/useFormatters";
 import { selectSettings, setSyncEnabled } from "../../redux/settingsSlice";
 import { syncNow } from "../../redux/syncActions";
 import { selectSyncState } from "../../redux/syncSlice";
-
-const STATUS_APPEARANCE = {
-  on: { icon: "cloud-check-outline", tone: "success" },
-  off: { icon: "cloud-off-outline", tone: "neutral" },
-  unavailable: { icon: "cloud-alert-outline", tone: "warning" },
-};
+import { SyncStatusRow } from "./SyncStatusRow";
 
 export function SyncCard() {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatDateTime } = useFormatters();
   const dispatch = useDispatch();
   const { syncEnabled } = useSelector(selectSettings);
   const { status, isSyncing, lastSyncedAt, needsAppUpdate } = useSelector(selectSyncState);
-  const { icon, tone } = STATUS_APPEARANCE[status];
 
   return (
     <>
@@ -45,17 +36,7 @@ export function SyncCard() {
           }
         />
         <RowDivider />
-        <ListRow
-          accessible
-          icon={icon}
-          title={t("settings.sync.status")}
-          description={
-            lastSyncedAt
-              ? t("settings.sync.lastSync", { time: formatDateTime(lastSyncedAt) })
-              : t("settings.sync.neverSynced")
-          }
-          trailing={<Badge tone={tone} label={t(`settings.sync.${status}`)} />}
-        />
+        <SyncStatusRow status={status} lastSyncedAt={lastSyncedAt} />
         {syncEnabled && (
           <>
             <RowDivider />
