@@ -183,6 +183,19 @@ describe("on an iPad", () => {
     expect(screen.getByRole("button", { name: "Search" })).toBeOnTheScreen();
   });
 
+  test("a municipality tapped above the side panel does not move", async () => {
+    await renderApp({ window: TABLET_PORTRAIT });
+    await pinchMap(getScreenPoint(TOLEDO_CODE), 10);
+    await panMap({ translationX: 350 });
+    await waitForCamera();
+    const point = getScreenPoint(TOLEDO_CODE);
+
+    await tapMunicipality(TOLEDO_CODE);
+    await waitForCamera();
+
+    expect(getScreenPoint(TOLEDO_CODE)).toEqual(closeToPoint(point));
+  });
+
   test("rotation keeps the zoom and the selection", async () => {
     await renderFocusedMap(TOLEDO_CODE, TABLET_LANDSCAPE);
     const scale = getMapScale();

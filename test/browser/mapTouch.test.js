@@ -78,6 +78,30 @@ describe.each([MAINLAND_UNIT, INSET_UNIT])("$area", ({ code, name }) => {
   });
 });
 
+test("the map takes touches while the card is open", async () => {
+  const { page, touch, locateUnit } = await openMap();
+  await touch.tap((await locateUnit(INSET_UNIT.code)).point);
+  await page.getByRole("heading", { name: INSET_UNIT.name }).waitFor();
+
+  await touch.tap((await locateUnit(MAINLAND_UNIT.code)).point);
+
+  await page.getByRole("heading", { name: MAINLAND_UNIT.name }).waitFor();
+  expect(await page.getByRole("heading", { name: INSET_UNIT.name }).count()).toBe(0);
+});
+
+test("dragging the card down closes it", async () => {
+  const { page, touch, locateUnit } = await openMap();
+  await touch.tap((await locateUnit(MAINLAND_UNIT.code)).point);
+  const heading = page.getByRole("heading", { name: MAINLAND_UNIT.name });
+  await page.getByRole("button", { name: "Details" }).tap({ trial: true });
+  const { x, y } = await heading.boundingBox();
+
+  await touch.pan({ x, y }, { x: 0, y: 170 });
+
+  await heading.waitFor({ state: "detached" });
+  expect(await page.getByRole("button", { name: "Search" }).count()).toBe(1);
+});
+
 test("holding the card's button marks", async () => {
   const { page, touch, locateUnit } = await openMap();
   await touch.tap((await locateUnit(MAINLAND_UNIT.code)).point);

@@ -9,6 +9,8 @@ import { estimateLabelSize, getLabelLayouts } from "./labelText";
 
 const LABEL_GAP = 6;
 const RELATIVE_PRECISION = 0.02;
+const ROUND_ASPECT_RATIO = 1.6;
+const MIN_ROUND_WIDTH_RATIO = 0.8;
 /** A name is set in one more line only if that lets it appear at this fraction of the scale. */
 const EXTRA_LINE_SCALE_RATIO = 0.85;
 
@@ -18,14 +20,21 @@ function projectRing(coordinates) {
   );
 }
 
-/** Finds the largest ellipse with the label's proportions inside `rings`: the label fits once they are as large. */
+/** Returns the centre and width of the largest ellipse of `aspectRatio` (width / height) inside `rings`. */
+function findLargestEllipse(rings, aspectRatio, precision) {
+  const stretchedRings = rings.map((ring) => ring.map(({ x, y }) => [x, y * aspectRatio]));
+  const center = polylabel(stretchedRings, precision);
+  return { x: center[0], y: center[1] / aspectRatio, width: center.distance * 2 };
+}
+
+/** A label fits once it is no wider than an ellipse of its proportions. A rounder ellipse centres it better. */
 function fitLabel(lines, rings, precision) {
   const size = estimateLabelSize(lines);
   const aspectRatio = size.width / size.height;
-  const stretchedRings = rings.map((ring) => ring.map(({ x, y }) => [x, y * aspectRatio]));
-  const center = polylabel(stretchedRings, precision);
-  const minScale = Math.ceil(size.width / 2 / center.distance);
-  return { lines, ...size, x: center[0], y: center[1] / aspectRatio, minScale };
+  const flatEllipse = findLargestEllipse(rings, aspectRatio, precision);
+  const roundEllipse = findLargestEllipse(rings, Math.min(aspectRatio, ROUND_ASPECT_RATIO), precision);
+  const { x, y, width } = roundEllipse.width >= flatEllipse.width * MIN_ROUND_WIDTH_RATIO ? roundEllipse : flatEllipse;
+  return { lines, ...size, x, y, minScale: Math.ceil(size.width / width) };
 }
 
 function buildLabel(topology, { code, name, mainBbox }) {

@@ -13,7 +13,7 @@ const MIN_HEIGHT_ABOVE_PANEL = 120;
  * in a narrow window, and on the right with a side panel in a wide one. `hintHeight` and `panelHeight` are 0 if hidden.
  *
  * The insets are the covered edges of the map: `homeInsets` leaves out the panel, so that opening it does not
- * redraw the country, and `contentInsets` includes it.
+ * redraw the country, and `contentInsets` includes it. A side panel covers the right edge only below `sidePanelTop`.
  */
 export function getMapLayout({ size, safeAreaInsets, headerHeight, hintHeight, panelHeight }) {
   const hasSidePanel = size.width >= MIN_SIDE_PANEL_WINDOW_WIDTH;
@@ -38,11 +38,12 @@ export function getMapLayout({ size, safeAreaInsets, headerHeight, hintHeight, p
 
   const sideInsets = { ...safeAreaInsets, right: column.right + COLUMN_WIDTH, bottom: column.bottom };
   const homeInsets = size.width > size.height ? sideInsets : stackedInsets;
+  const sidePanelTop = size.height - toolbarInset - CONTROL_GAP - panelHeight;
   return {
     hasSidePanel,
     column,
     homeInsets,
-    contentInsets: panelHeight > 0 ? sideInsets : homeInsets,
+    contentInsets: panelHeight > 0 ? { ...sideInsets, sidePanelTop } : homeInsets,
     maxPanelHeight: heightBelowHeader - toolbarInset,
   };
 }

@@ -18,11 +18,6 @@ export function getWorldRect(dataset) {
   return dataset.loadPart("mapRects").country;
 }
 
-/** Returns the world rectangle of a province, without remote islets such as Alborán. */
-export function getProvinceRect(dataset, provinceCode) {
-  return dataset.loadPart("mapRects").provinces[provinceCode];
-}
-
 export function countVertices(fragments) {
   return fragments.reduce((count, fragment) => count + fragment.vertexCount, 0);
 }

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
 import { useAppTheme } from "../../../../components/theme";
 import { useDataset } from "../../../context/ServicesContext";
@@ -44,7 +45,8 @@ export function OwnMap({
     initialRegion ? clampCamera(getRegionCamera(initialRegion, size), limits) : limits.home,
   );
   const cameraControls = useMapCamera(settledCamera, setSettledCamera);
-  const { camera, getCamera, moveCamera, applyLimits } = cameraControls;
+  const { camera, opacity, getCamera, moveCamera, applyLimits } = cameraControls;
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const isZoomed = !settledCamera.isHome;
 
   useEffect(() => {
@@ -101,13 +103,13 @@ export function OwnMap({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
+      <Animated.View
         accessible
         role="img"
         accessibilityLabel={t("map.label")}
         accessibilityHint={t("map.accessibilityHint")}
         collapsable={false}
-        style={[StyleSheet.absoluteFill, styles.map]}
+        style={[StyleSheet.absoluteFill, styles.map, fadeStyle]}
       >
         <FrameLayers
           key={homeScale}
@@ -125,7 +127,7 @@ export function OwnMap({
             {...layerProps}
           />
         )}
-      </View>
+      </Animated.View>
     </GestureDetector>
   );
 }

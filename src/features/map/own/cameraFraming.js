@@ -48,7 +48,8 @@ export function getRevealCamera(coordinate, camera, size, insets) {
   const { x, y } = getViewPoint(projectCoordinate(coordinate), camera, size);
   const { right, bottom } = getUncoveredRect(size, insets, 0);
   const isInView = isPointInRect({ x, y }, { left: 0, top: 0, right: size.width, bottom: size.height });
-  if (!isInView || (x <= right && y <= bottom)) {
+  const isCovered = y > bottom || (x > right && y > (insets.sidePanelTop ?? 0));
+  if (!isInView || !isCovered) {
     return null;
   }
   return translateCamera(camera, {

@@ -1,5 +1,12 @@
 import { useMemo } from "react";
-import { Easing, useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
+import {
+  Easing,
+  ReduceMotion,
+  useDerivedValue,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { clampCamera, interpolateCamera } from "./cameraMath";
 
@@ -7,11 +14,14 @@ const MOVE_DURATION_MS = 400;
 
 /**
  * Holds the camera on the UI thread. `onSettle(camera)` must be stable, and runs on the JavaScript thread when an
- * animation completes. Returns the `camera` shared value and the worklets that read and change it.
+ * animation completes. Returns the `camera` shared value, the worklets that read and change it, and the map's
+ * `opacity`, which fades in place of a move when Reduce Motion is on.
  */
 export function useMapCamera(initialCamera, onSettle) {
   const transition = useSharedValue({ from: initialCamera, to: initialCamera });
   const progress = useSharedValue(1);
+  const opacity = useSharedValue(1);
+  const isMotionReduced = useReducedMotion();
   const camera = useDerivedValue(() => interpolateCamera(transition.get().from, transition.get().to, progress.get()));
 
   return useMemo(() => {
@@ -49,6 +59,10 @@ export function useMapCamera(initialCamera, onSettle) {
 
     function moveCamera(target) {
       "worklet";
+      if (isMotionReduced) {
+        opacity.set(0);
+        opacity.set(withTiming(1, { duration: MOVE_DURATION_MS, reduceMotion: ReduceMotion.Never }));
+      }
       animateCamera(target, { duration: MOVE_DURATION_MS, easing: Easing.inOut(Easing.quad) });
     }
 
@@ -63,6 +77,6 @@ export function useMapCamera(initialCamera, onSettle) {
       }
     }
 
-    return { camera, getCamera, isAnimating, setCamera, animateCamera, moveCamera, applyLimits };
-  }, [camera, transition, progress, onSettle]);
+    return { camera, opacity, getCamera, isAnimating, setCamera, animateCamera, moveCamera, applyLimits };
+  }, [camera, transition, progress, opacity, isMotionReduced, onSettle]);
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { AppButton } from "../../../../components/AppButton";
 import { AppText } from "../../../../components/AppText";
-import { Badge } from "../../../../components/Badge";
 import { IconAction } from "../../../../components/IconAction";
 import { Silhouette } from "../../../../components/maps/Silhouette";
 import { BUTTON_HEIGHT, radius, spacing, useAppTheme } from "../../../../components/theme";
@@ -11,17 +10,22 @@ import { useDataset } from "../../../context/ServicesContext";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { selectVisit } from "../../../redux/visitSelectors";
 import { HoldButton } from "./HoldButton";
+import { VisitStatus } from "./VisitStatus";
 
 const SILHOUETTE_SIZE = 64;
+const NO_BREAK_SPACE = "\u00a0";
 
 export function MunicipalityCard({ municipalityCode, onMark, onOpenDetail }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatProvinceName, formatVisitDate } = useFormatters();
+  const { formatProvinceName } = useFormatters();
   const dataset = useDataset();
   const visit = useSelector((state) => selectVisit(state, municipalityCode));
   const { name, provinceCode, population } = dataset.getMunicipality(municipalityCode);
-  const provinceName = formatProvinceName(dataset.getProvince(provinceCode));
+  const facts = [formatProvinceName(dataset.getProvince(provinceCode))];
+  if (population !== null) {
+    facts.push(t("common.people", { count: population }).replace(" ", NO_BREAK_SPACE));
+  }
   const openDetail = () => onOpenDetail(municipalityCode);
 
   return (
@@ -37,21 +41,8 @@ export function MunicipalityCard({ municipalityCode, onMark, onOpenDetail }) {
           <AppText variant="title" role="heading" style={styles.name}>
             {name}
           </AppText>
-          <AppText color="textMuted">
-            {population === null ? provinceName : `${provinceName} · ${t("common.people", { count: population })}`}
-          </AppText>
-          <View style={styles.status}>
-            {visit ? (
-              <>
-                <Badge tone="success" icon="check" label={t("common.visited")} />
-                <AppText variant="caption" weight="600" color="textSecondary">
-                  {formatVisitDate(visit.date)}
-                </AppText>
-              </>
-            ) : (
-              <Badge label={t("common.notVisited")} />
-            )}
-          </View>
+          <AppText color="textMuted">{facts.join(" · ")}</AppText>
+          <VisitStatus visit={visit} />
         </View>
       </View>
       {visit ? (
@@ -77,7 +68,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   // The panel's Close button is over this corner.
   name: { marginRight: spacing.xxl },
-  status: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm, marginTop: 6 },
   actions: { flexDirection: "row", gap: spacing.sm },
   detailsButton: { width: BUTTON_HEIGHT, height: "auto", borderRadius: radius.button },
 });

@@ -28,7 +28,7 @@ function SheetBackground({ style }) {
 export function SheetPanel({ maxHeight, onClose, onHeightChange, children }) {
   const safeAreaInsets = useSafeAreaInsets();
   return (
-    <Animated.View exiting={EXIT_ANIMATION} style={[StyleSheet.absoluteFill, styles.container]}>
+    <Animated.View exiting={EXIT_ANIMATION} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -53,7 +53,6 @@ export function SheetPanel({ maxHeight, onClose, onHeightChange, children }) {
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: "box-none" },
   handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
   indicator: { width: 36, height: 5, borderRadius: radius.pill },
   background: {
