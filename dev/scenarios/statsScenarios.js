@@ -4,7 +4,6 @@ import { buildAllVisits, buildCollectorVisits, buildPhoto, buildVisit } from "..
 const MADRID_PROVINCE_CODE = "28";
 const CANTABRIA_CODE = "39";
 const PATONES_CODE = "28107";
-const LONG_PRESS_DURATION_MS = 700;
 
 const STATS_ROUTES = [{ name: "Stats" }];
 const TIMELINE_ROUTES = [...STATS_ROUTES, { name: "Timeline" }];
@@ -46,10 +45,14 @@ function createButtonPress(getName) {
   return async ({ screen, user, t }) => user.click(await screen.findByLabelText(getName(t)));
 }
 
-async function markFirstRows({ screen, user }) {
+async function markFirstRows({ screen, user, t }) {
   for (const name of ["La Acebeda", "Ajalvir"]) {
-    await user.pointer({ keys: "[MouseLeft>]", target: await screen.findByText(name) });
-    await new Promise((resolve) => setTimeout(resolve, LONG_PRESS_DURATION_MS));
+    const row = await screen.findByLabelText(new RegExp(`^${name},`));
+    // A scroll cancels a press, so the row must be in view one frame earlier.
+    row.scrollIntoView({ block: "nearest" });
+    await new Promise(requestAnimationFrame);
+    await user.pointer({ keys: "[MouseLeft>]", target: row });
+    await screen.findByLabelText(t("stats.province.undoMark", { name }));
     await user.pointer("[/MouseLeft]");
   }
 }

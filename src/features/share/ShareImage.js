@@ -12,9 +12,10 @@ export const IMAGE_ASPECT_RATIO = IMAGE_SIZE.pixelWidth / IMAGE_SIZE.pixelHeight
 
 // Every length below is in pixels of the exported image.
 const MARGIN = 60;
-const MAP_TOP = 290;
-const COUNTRY_MAP_SIZE = { width: 1020, height: 1010 };
-const PROVINCE_MAP_SIZE = { width: 960, height: 880 };
+const COUNTRY_MAP_BOX = { top: 290, width: 1020, height: 1010 };
+const PROVINCE_MAP_BOX = { top: 310, width: 960, height: 840 };
+
+const TWO_LINE_CREDIT = BOUNDARY_CREDIT.replace(" CC-BY", "\nCC-BY");
 
 function ImageText({ style, children }) {
   return (
@@ -32,23 +33,23 @@ export function ShareImage({ ref, scope, colors, width }) {
   const visitedCodesByProvince = useDatasetSelector(selectVisitedCodesByProvince);
   const toPoints = (pixels) => (pixels * width) / IMAGE_SIZE.pixelWidth;
   const styles = createStyles(colors, toPoints);
-  const mapSize = scope.provinceCode ? PROVINCE_MAP_SIZE : COUNTRY_MAP_SIZE;
+  const mapBox = scope.provinceCode ? PROVINCE_MAP_BOX : COUNTRY_MAP_BOX;
 
   return (
-    <View ref={ref} collapsable={false} style={styles.image}>
-      <View style={styles.map}>
+    <View ref={ref} testID="share-image" collapsable={false} style={styles.image}>
+      <View style={[styles.map, { top: toPoints(mapBox.top) }]}>
         <StaticMap
           dataset={dataset}
           provinceCode={scope.provinceCode}
           visitedCodesByProvince={visitedCodesByProvince}
-          width={toPoints(mapSize.width)}
-          height={toPoints(mapSize.height)}
+          width={toPoints(mapBox.width)}
+          height={toPoints(mapBox.height)}
           colors={colors}
           insetLabel={t("map.inset")}
         />
       </View>
       <View>
-        <ImageText style={styles.name}>{scope.name}</ImageText>
+        {scope.provinceCode ? <ImageText style={styles.name}>{scope.name}</ImageText> : null}
         <ImageText style={styles.visitedCount}>
           {formatInteger(scope.visitedCount)}
           <ImageText style={styles.totalCount}>{` ${t("share.total", { count: scope.totalCount })}`}</ImageText>
@@ -59,7 +60,7 @@ export function ShareImage({ ref, scope, colors, width }) {
       </View>
       <View style={styles.footer}>
         <ImageText style={styles.appName}>{appInfo.name}</ImageText>
-        <ImageText style={styles.credit}>{BOUNDARY_CREDIT}</ImageText>
+        <ImageText style={styles.credit}>{TWO_LINE_CREDIT}</ImageText>
       </View>
     </View>
   );
@@ -80,13 +81,13 @@ function createStyles(colors, toPoints) {
       padding: toPoints(MARGIN),
       backgroundColor: colors.mapBackground,
     },
-    map: { position: "absolute", top: toPoints(MAP_TOP), left: 0, right: 0, alignItems: "center" },
+    map: { position: "absolute", left: 0, right: 0, alignItems: "center" },
     name: { ...overline, color: colors.textSecondary },
     visitedCount: { fontSize: toPoints(108), fontWeight: "800", letterSpacing: toPoints(-2.5), color: colors.text },
     totalCount: { fontSize: toPoints(42), fontWeight: "500", letterSpacing: 0, color: colors.textSecondary },
     percentage: { ...overline, color: colors.primary },
     footer: { alignItems: "flex-end" },
     appName: { fontSize: toPoints(54), fontWeight: "800", letterSpacing: toPoints(-1), color: colors.text },
-    credit: { maxWidth: toPoints(460), fontSize: toPoints(23), textAlign: "right", color: colors.textSecondary },
+    credit: { fontSize: toPoints(25), textAlign: "right", color: colors.textSecondary },
   });
 }

@@ -9,18 +9,21 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 /** A FlashList headed by `controls`. `overview` goes above both, or in its own pane when the window is wide. */
 export function OverviewList({ overview, controls, ...listProps }) {
   const { hasTwoPanes, contentStyle } = useOverviewLayout();
+  const { paddingHorizontal: margin, ...verticalPadding } = contentStyle;
+  const leftPaneStyle = { ...verticalPadding, paddingLeft: margin, paddingRight: PANE_GAP / 2, gap: spacing.md };
+  const rightPaneStyle = { ...verticalPadding, paddingLeft: PANE_GAP / 2, paddingRight: margin };
   const inlineOverview = hasTwoPanes ? null : overview;
   return (
     <View style={styles.panes}>
       {hasTwoPanes && (
-        <ScrollView style={styles.pane} contentContainerStyle={[contentStyle, styles.overviewContent]}>
+        <ScrollView style={styles.pane} contentContainerStyle={leftPaneStyle}>
           {overview}
         </ScrollView>
       )}
       <View style={styles.pane}>
         <FlashList
           maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-          contentContainerStyle={[contentStyle, hasTwoPanes && styles.listContent]}
+          contentContainerStyle={hasTwoPanes ? rightPaneStyle : contentStyle}
           ListHeaderComponent={
             inlineOverview || controls ? (
               <View style={styles.header}>
@@ -39,7 +42,5 @@ export function OverviewList({ overview, controls, ...listProps }) {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
   pane: { flex: 1 },
-  overviewContent: { gap: spacing.md, paddingRight: PANE_GAP / 2 },
-  listContent: { paddingLeft: PANE_GAP / 2 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -16,6 +16,7 @@ import { OverviewList } from "./OverviewList";
 import { MunicipalityRow } from "./province/MunicipalityRow";
 import { ProvinceMapCard } from "./province/ProvinceMapCard";
 import { useRowMarks } from "./province/useRowMarks";
+import { LatestVisitsCard } from "./timeline/LatestVisitsCard";
 import { useOverviewLayout } from "./useOverviewLayout";
 import { useShareButton } from "./useShareButton";
 
@@ -95,11 +96,14 @@ export function ProvinceScreen({ navigation, route }) {
   return (
     <OverviewList
       overview={
-        <ProvinceMapCard
-          progress={progress}
-          width={overviewWidth}
-          mapHeight={hasTwoPanes ? overviewWidth : Math.round(height * 0.3)}
-        />
+        <>
+          <ProvinceMapCard
+            progress={progress}
+            width={overviewWidth}
+            mapHeight={hasTwoPanes ? overviewWidth : Math.round(height * 0.3)}
+          />
+          {hasTwoPanes && <LatestVisitsCard provinceCode={provinceCode} />}
+        </>
       }
       controls={
         <>

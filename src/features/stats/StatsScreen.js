@@ -1,7 +1,8 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CardListItem } from "../../../components/CardListItem";
+import { ChipSelector } from "../../../components/ChipSelector";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { spacing } from "../../../components/theme";
 import { useDataset } from "../../context/ServicesContext";
@@ -17,6 +18,18 @@ import { useOverviewLayout } from "./useOverviewLayout";
 import { useShareButton } from "./useShareButton";
 
 const ORDERS = ["percentage", "name", "community"];
+const MIN_SEGMENTED_WIDTH = 320;
+
+/** With large text, three segments would break their words, so the options become chips. */
+function OrderControl({ order, onChange }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const options = ORDERS.map((value) => ({ value, label: t(`stats.order.${value}`) }));
+  if (width < MIN_SEGMENTED_WIDTH * fontScale) {
+    return <ChipSelector isWrapped options={options} value={order} onChange={onChange} />;
+  }
+  return <SegmentedControl options={options} value={order} onChange={onChange} />;
+}
 
 function renderRow({ item: { type, progress, isFirst, isLast } }) {
   return (
@@ -29,7 +42,6 @@ function renderRow({ item: { type, progress, isFirst, isLast } }) {
 }
 
 export function StatsScreen() {
-  const { t } = useTranslation();
   const dataset = useDataset();
   const { hasTwoPanes, overviewWidth } = useOverviewLayout();
   const provinceProgress = useDatasetSelector(selectProvinceProgress);
@@ -49,13 +61,7 @@ export function StatsScreen() {
           {hasTwoPanes && <LatestVisitsCard />}
         </>
       }
-      controls={
-        <SegmentedControl
-          options={ORDERS.map((value) => ({ value, label: t(`stats.order.${value}`) }))}
-          value={order}
-          onChange={setOrder}
-        />
-      }
+      controls={<OrderControl order={order} onChange={setOrder} />}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

@@ -6,8 +6,8 @@ import { downsampleSeries } from "./chartScales";
 
 // LineChart mounts three views for each point, even for a point without a label.
 const MAX_POINT_COUNT = 120;
-// LineChart always draws `maxValue` this far below its top edge.
-const LINE_CHART_TOP_PADDING = 10;
+// LineChart clips at its top edge, and draws `maxValue` at `yAxisExtraHeight` minus one point below that edge.
+const TOP_PADDING = 4;
 
 /** Draws `series` over a `width` × `height` parent, with `maxCount` at the top edge. */
 export const AreaLine = memo(function AreaLine({ series, maxCount, width, height }) {
@@ -35,7 +35,7 @@ export const AreaLine = memo(function AreaLine({ series, maxCount, width, height
         xAxisThickness={0}
         yAxisThickness={0}
         yAxisLabelWidth={0}
-        yAxisExtraHeight={0}
+        yAxisExtraHeight={TOP_PADDING + 1}
         // Without these two, LineChart runs four seconds of JavaScript animations that draw nothing.
         animateTogether
         animationDuration={0}
@@ -45,5 +45,5 @@ export const AreaLine = memo(function AreaLine({ series, maxCount, width, height
 });
 
 const styles = StyleSheet.create({
-  container: { position: "absolute", top: -LINE_CHART_TOP_PADDING, left: 0, right: 0, pointerEvents: "none" },
+  container: { position: "absolute", top: -TOP_PADDING, left: 0, right: 0, pointerEvents: "none" },
 });

@@ -15,7 +15,8 @@ import { calculateCoverage } from "./calculateCoverage";
 
 function useProvinceSummary() {
   const { t } = useTranslation();
-  const provinceProgress = useDatasetSelector(selectProvinceProgress);
+  // The group of territories without a community is not a province.
+  const provinceProgress = useDatasetSelector(selectProvinceProgress).filter(({ province }) => province.communityCode);
   const startedCount = provinceProgress.filter((progress) => progress.visitedCount > 0).length;
   const completeCount = provinceProgress.filter((progress) => progress.isComplete).length;
   if (startedCount === 0) return t("stats.noProvincesStarted");
@@ -51,8 +52,8 @@ export function SummaryCard() {
   return (
     <Card isPadded={false}>
       <View accessible accessibilityLabel={`${progressLabel}. ${provinceSummary}`} style={styles.total}>
-        <ProgressRing fraction={progress.visitedCount / progress.totalCount} size={84} strokeWidth={8}>
-          <AppText variant="label" weight="800" isTabular maxFontSizeMultiplier={1}>
+        <ProgressRing fraction={progress.visitedCount / progress.totalCount} size={88} strokeWidth={8}>
+          <AppText weight="800" isTabular maxFontSizeMultiplier={1}>
             {percentageText}
           </AppText>
         </ProgressRing>

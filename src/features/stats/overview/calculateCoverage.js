@@ -1,12 +1,14 @@
 import { cachePerDataset } from "../../../geo/cachePerDataset";
 import { calculatePercentage } from "../../../visits/calculatePercentage";
 
+// Reads the catalog's columns, because getMunicipality would build a whole record for each code.
 function sumAreaAndPopulation(dataset, codes) {
+  const { areas, populations } = dataset.loadPart("catalog");
   const sums = { areaKm2: 0, population: 0 };
   for (const code of codes) {
-    const { areaKm2, population } = dataset.getMunicipality(code);
-    sums.areaKm2 += areaKm2;
-    sums.population += population ?? 0;
+    const index = dataset.getMunicipalityIndex(code);
+    sums.areaKm2 += areas[index];
+    sums.population += populations[index] ?? 0;
   }
   return sums;
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import { AppButton } from "../../../../components/AppButton";
 import { IconAction } from "../../../../components/IconAction";
 import { ListRow } from "../../../../components/ListRow";
 import { Silhouette } from "../../../../components/maps/Silhouette";
-import { spacing } from "../../../../components/theme";
+import { radius, spacing, useAppTheme } from "../../../../components/theme";
 import { useDataset } from "../../../context/ServicesContext";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { undoChange } from "../../../redux/visitActions";
@@ -27,6 +26,8 @@ export const MunicipalityRow = memo(function MunicipalityRow({ municipality, mar
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const dataset = useDataset();
+  const { colors } = useAppTheme();
+  const [isPressed, setIsPressed] = useState(false);
   const { code, name } = municipality;
   const visit = useSelector((state) => selectVisit(state, code));
   const description = useDescription(municipality, visit);
@@ -37,7 +38,7 @@ export const MunicipalityRow = memo(function MunicipalityRow({ municipality, mar
   const openDetail = () => navigation.navigate("Detail", { municipalityCode: code });
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isPressed && { backgroundColor: colors.fill }]}>
       <View style={styles.content}>
         <ListRow
           title={name}
@@ -46,17 +47,19 @@ export const MunicipalityRow = memo(function MunicipalityRow({ municipality, mar
           accessibilityLabel={`${name}, ${t(visit ? "common.visited" : "common.notVisited")}, ${description}`}
           accessibilityActions={visit ? [] : [{ name: "mark", label: t("stats.province.mark") }]}
           onAccessibilityAction={markMunicipality}
+          onPressIn={() => setIsPressed(true)}
+          onPressOut={() => setIsPressed(false)}
           onPress={openDetail}
           // Without an onLongPress after the mark, Pressable would report the end of that touch as a press.
           onLongPress={visit ? openDetail : markMunicipality}
         />
       </View>
       {isUndoable ? (
-        <AppButton
-          isCompact
-          variant="text"
-          label={t("common.undo")}
-          accessibilityLabel={t("stats.province.undoMark", { name })}
+        <IconAction
+          icon="undo-variant"
+          size={22}
+          label={t("stats.province.undoMark", { name })}
+          style={{ borderRadius: radius.pill, backgroundColor: colors.primarySoft }}
           onPress={() => dispatch(undoChange(markChange))}
         />
       ) : (
@@ -72,6 +75,6 @@ export const MunicipalityRow = memo(function MunicipalityRow({ municipality, mar
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.sm },
   content: { flex: 1 },
 });
