@@ -1,5 +1,5 @@
 import { buildPhoto, buildVisit } from "../../dev/sampleVisits";
-import { createTestAccount, pauseNextCall, syncDevices } from "../../test/helpers/createTestAccount";
+import { createSyncedDevices, pauseNextCall, syncDevices } from "../../test/helpers/createTestAccount";
 import { deleteAllData } from "./deleteAllData";
 import { importScannedVisits, replaceVisits } from "./importActions";
 import { attachPhoto, movePhotoToFront, removePhoto } from "./photoActions";
@@ -20,10 +20,7 @@ let phone;
 let tablet;
 
 beforeEach(async () => {
-  account = createTestAccount();
-  phone = account.addDevice({ visits: [visit] });
-  tablet = account.addDevice();
-  await syncDevices(phone, tablet);
+  ({ account, phone, tablet } = await createSyncedDevices([visit]));
 });
 
 test("Delete all data and then Replace leaves the exported visits on both devices", async () => {

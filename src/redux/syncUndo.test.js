@@ -1,5 +1,5 @@
 import { buildPhoto, buildVisit } from "../../dev/sampleVisits";
-import { createTestAccount, syncDevices } from "../../test/helpers/createTestAccount";
+import { createSyncedDevices, syncDevices } from "../../test/helpers/createTestAccount";
 import { deleteAllData } from "./deleteAllData";
 import { importCsvVisits, importScannedVisits, replaceVisits } from "./importActions";
 import { markVisit, undoChange, unmarkVisit } from "./visitActions";
@@ -13,10 +13,7 @@ let phone;
 let tablet;
 
 beforeEach(async () => {
-  account = createTestAccount();
-  phone = account.addDevice({ visits: [visit] });
-  tablet = account.addDevice();
-  await syncDevices(phone, tablet);
+  ({ account, phone, tablet } = await createSyncedDevices([visit]));
 });
 
 test("unmark, sync, Undo, sync brings the visit back with its note and photos", async () => {

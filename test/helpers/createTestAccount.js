@@ -42,6 +42,15 @@ export async function syncDevices(...devices) {
   for (const device of devices) await device.dispatch(syncNow());
 }
 
+/** Resolves to `{ account, phone, tablet }`, after the tablet has pulled the phone's `visits`. */
+export async function createSyncedDevices(visits) {
+  const account = createTestAccount();
+  const phone = account.addDevice({ visits });
+  const tablet = account.addDevice();
+  await syncDevices(phone, tablet);
+  return { account, phone, tablet };
+}
+
 /** Makes the next call of service[methodName] wait for `resume()`. `started` resolves when that call is made. */
 export function pauseNextCall(service, methodName) {
   const method = service[methodName];
