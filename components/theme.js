@@ -45,6 +45,7 @@ const lightColors = {
   mapBackground: "#e8eef6",
   landFill: "#ffffff",
   borderStroke: "#475569",
+  municipalityStroke: "rgba(71, 85, 105, 0.48)",
   backdrop: "rgba(15, 23, 42, 0.45)",
 };
 
@@ -70,6 +71,7 @@ const darkColors = {
   mapBackground: "#0b1220",
   landFill: "#1e293b",
   borderStroke: "#94a3b8",
+  municipalityStroke: "#4c586d",
   backdrop: "rgba(2, 6, 23, 0.7)",
 };
 

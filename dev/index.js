@@ -17,8 +17,8 @@ if (scenarioName && !scenario) {
   throw new Error(`Unknown scenario "${scenarioName}". Expected one of: ${Object.keys(scenarios).join(", ")}`);
 }
 if (globalThis.document) {
-  // As on iOS, a multiline field grows with its text, and a field has no focus ring.
-  addStyleSheet("textarea { field-sizing: content } input, textarea { outline: none }");
+  // As on iOS, a multiline field grows with its text, and nothing has a focus ring.
+  addStyleSheet("textarea { field-sizing: content } * { outline: none }");
 }
 if (query.has("textScale")) {
   emulateTextScale(Number(query.get("textScale")));
