@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useStore } from "react-redux";
 import { useServices } from "../../context/ServicesContext";
 import { useAppStateChange } from "../../context/useAppStateChange";
+import { canReadLibrary } from "../../photos/canReadLibrary";
 import { scanPhotoLibrary } from "../../photos/scanPhotoLibrary";
 import { setLastScanAt } from "../../redux/settingsSlice";
 import { buildCandidates } from "./buildCandidates";
@@ -26,7 +27,7 @@ export function usePhotoScan() {
   async function runScan(signal) {
     const permission = await photoLibrary.requestPermission();
     setIsLimited(permission === "limited");
-    if (permission !== "granted" && permission !== "limited") {
+    if (!canReadLibrary(permission)) {
       return { status: "denied" };
     }
     let progress = INITIAL_PROGRESS;
