@@ -6,19 +6,22 @@ import { ListRow } from "../../../components/ListRow";
 import { MessageState } from "../../../components/MessageState";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { spacing } from "../../../components/theme";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useFilePicker } from "./useFilePicker";
 
 /** error is an ImportError. */
 export function ImportFailure({ error: { reason, details }, fileName, format }) {
   const { t } = useTranslation();
   const pickImportFile = useFilePicker();
+  const title = t(`backup.errors.${reason}.title`);
+  useAnnouncement(title);
 
   return (
     <ScreenScrollView isCentered>
       <MessageState
         icon="file-alert-outline"
         tone="danger"
-        title={t(`backup.errors.${reason}.title`)}
+        title={title}
         message={t(`backup.errors.${reason}.message`, details)}
       >
         <Card isPadded={false} style={styles.fileCard}>

@@ -8,6 +8,7 @@ import { StaticMap } from "../../../components/maps/StaticMap";
 import { MessageState } from "../../../components/MessageState";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { radius, spacing, useAppTheme } from "../../../components/theme";
+import { useAnnouncement } from "../../../components/useAnnouncement";
 import { useDataset } from "../../context/ServicesContext";
 import { useDatasetSelector } from "../../context/useDatasetSelector";
 import { selectVisitedCodesByProvince } from "../../redux/progressSelectors";
@@ -26,6 +27,7 @@ export function ImportResult({ counts, onUndo }) {
     .filter(([, count]) => count > 0)
     .map(([key, count]) => t(`backup.counts.${key}`, { count }))
     .join("\n");
+  useAnnouncement(summary);
 
   return (
     <>

@@ -28,6 +28,10 @@ test("opens a file with only the required fields", () => {
   expect(visits).toMatchObject([{ municipalityCode: "45168", photos: [{ assetId: "ph://A/L0/001" }] }]);
 });
 
+test("reads a null note as empty", () => {
+  expect(parseFields({ visits: [{ ...TOLEDO_VISIT, note: null }] }).visits).toMatchObject([{ note: "" }]);
+});
+
 test("skips and counts unknown codes", () => {
   const visits = ["99999", "45168", "", "constructor"].map((municipalityCode) => ({ municipalityCode }));
 

@@ -36,6 +36,7 @@ const FILE_FORMS = {
   "a title that is a column label": `Municipios\n${buildCsv()}`,
   "Excel's separator line": `sep=;\n${buildCsv()}`,
   "a Markdown code fence": ["```csv", buildCsv(), "```"].join("\n"),
+  "a delimiter after each data row": buildCsv({ table: [HEADER, ...ROWS.map((row) => [...row, ""])] }),
   "empty rows": buildCsv({ table: [HEADER, [], ...ROWS, ["", "", ""], []] }),
   "empty outer columns": buildCsv({ table: [HEADER, ...ROWS].map((row) => ["", ...row, ""]) }),
   "columns in reverse order": buildCsv({ table: [HEADER, ...ROWS].map((row) => [...row].reverse()) }),

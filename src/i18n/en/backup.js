@@ -1,7 +1,7 @@
 export const backup = {
   actions: {
     exportJson: "Export JSON",
-    exportJsonHint: "A backup of your visits. Photos stay in your library.",
+    exportJsonHint: "Back up your visits, without the photo files",
     importJson: "Import JSON",
     importJsonHint: "Restore a backup, after seeing what changes",
     exportCsv: "Export CSV",

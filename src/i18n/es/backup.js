@@ -1,7 +1,7 @@
 export const backup = {
   actions: {
     exportJson: "Exportar JSON",
-    exportJsonHint: "Una copia de tus visitas. Las fotos siguen en tu fototeca.",
+    exportJsonHint: "Copia de tus visitas, sin los archivos de foto",
     importJson: "Importar JSON",
     importJsonHint: "Restaura una copia tras ver qué cambia",
     exportCsv: "Exportar CSV",

@@ -41,6 +41,8 @@ function assertRowCount(text, { delimiter, rowIndex: headerRowIndex }) {
   let rowCount = -(headerRowIndex + 1);
   Papa.parse(text, {
     delimiter,
+    // Papa Parse takes over a minute on Hermes to guess the line end of a file with many quoted fields.
+    newline: /\r(?!\n)|\n/.exec(text)?.[0] ?? "\n",
     skipEmptyLines: "greedy",
     // Fast mode splits the whole text before the first step.
     fastMode: false,
@@ -98,9 +100,10 @@ function normalizeWhitespace(text, delimiter) {
 
 function buildRecord(cells, rowNumber, { delimiter, labels, columnIndexByField }) {
   const getCell = (field) => cells[columnIndexByField[field]] ?? "";
+  const extraCells = cells.slice(labels.length).filter((cell) => cell.trim() !== "");
   // A typed note in the last column can hold unquoted delimiters.
   const isNoteLast = columnIndexByField.note === labels.length - 1;
-  const noteCell = isNoteLast ? cells.slice(columnIndexByField.note).join(delimiter) : getCell("note");
+  const noteCell = isNoteLast ? [getCell("note"), ...extraCells].join(delimiter) : getCell("note");
 
   return {
     rowNumber,
@@ -110,7 +113,7 @@ function buildRecord(cells, rowNumber, { delimiter, labels, columnIndexByField }
     date: getCell("date").trim(),
     note: unescapeNote(noteCell.trimStart()),
     visited: "visited" in columnIndexByField ? getCell("visited").trim() : null,
-    hasExtraCells: !isNoteLast && cells.slice(labels.length).some((cell) => cell.trim() !== ""),
+    hasExtraCells: !isNoteLast && extraCells.length > 0,
   };
 }
 

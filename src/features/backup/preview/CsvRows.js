@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "../../../../components/AppText";
 import { CheckCircle } from "../../../../components/CheckCircle";
 import { ListRow } from "../../../../components/ListRow";
@@ -11,26 +11,21 @@ import { MunicipalityRow } from "./MunicipalityRow";
 
 const MAX_LISTED_ROW_NUMBERS = 3;
 
-function RowNumbers({ rowNumbers }) {
-  const { t } = useTranslation();
+function formatRowNumbers(t, rowNumbers) {
   const ellipsis = rowNumbers.length > MAX_LISTED_ROW_NUMBERS ? "…" : "";
   const numbers = rowNumbers.slice(0, MAX_LISTED_ROW_NUMBERS).join(", ") + ellipsis;
-  return (
-    <AppText isTabular variant="caption" color="textMuted" style={styles.rowNumbers}>
-      {t("backup.csv.rowNumbers", { count: rowNumbers.length, numbers })}
-    </AppText>
-  );
+  return t("backup.csv.rowNumbers", { count: rowNumbers.length, numbers });
 }
 
 export function CsvVisitRow({ visit, effects }) {
+  const { t } = useTranslation();
   const { formatVisitDate } = useFormatters();
   return (
     <MunicipalityRow
       municipalityCode={visit.municipalityCode}
-      details={[formatVisitDate(visit.date)]}
+      details={[formatVisitDate(visit.date), formatRowNumbers(t, visit.rowNumbers)]}
       note={visit.note}
       effects={effects}
-      trailing={<RowNumbers rowNumbers={visit.rowNumbers} />}
     />
   );
 }
@@ -57,8 +52,7 @@ export function AmbiguousRow({ row, chosenCode, onChoose }) {
         <ListRow
           accessible
           title={t("backup.csv.quotedCells", { label: row.label })}
-          description={t(`backup.causes.${row.cause}`)}
-          trailing={<RowNumbers rowNumbers={[row.rowNumber]} />}
+          description={[formatRowNumbers(t, [row.rowNumber]), t(`backup.causes.${row.cause}`)].join(" · ")}
         />
       </View>
       {row.candidateCodes.map((code) => {
@@ -84,18 +78,10 @@ export function AmbiguousRow({ row, chosenCode, onChoose }) {
 export function RejectedRow({ row }) {
   const { t } = useTranslation();
   return (
-    <ListRow
-      accessible
-      title={row.label || t("backup.csv.noName")}
-      trailing={<RowNumbers rowNumbers={[row.rowNumber]} />}
-    >
+    <ListRow accessible title={row.label || t("backup.csv.noName")} description={formatRowNumbers(t, [row.rowNumber])}>
       <AppText variant="caption" color={row.cause === "notVisited" ? "textMuted" : "warning"}>
         {t(`backup.causes.${row.cause}`, { ...row, maxNoteLength: MAX_NOTE_LENGTH })}
       </AppText>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  rowNumbers: { maxWidth: "25%", alignSelf: "flex-start", marginTop: 2, textAlign: "right" },
-});
