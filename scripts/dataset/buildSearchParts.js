@@ -3,9 +3,9 @@ import {
   FIELD_SEPARATOR,
   LINE_SEPARATOR,
   PLACE_INDEX_PART,
-  splitWords,
 } from "../../src/features/search/placeIndexFormat";
 import { getNameForms, getNameKey } from "../../src/geo/names/nameForms";
+import { normalizeName } from "../../src/geo/normalizeName";
 
 // The source classifies no settlement, so its type comes from its population.
 const MIN_TOWN_POPULATION = 2000;
@@ -84,7 +84,7 @@ function getEntityType({ isCollective, population }, provinceCode) {
 
 function listSearchKeys(names) {
   const spellings = names.flatMap(getNameForms).flatMap(listSpellings);
-  return new Set(spellings.map((spelling) => encodeSearchKey(splitWords(spelling))));
+  return new Set(spellings.map((spelling) => encodeSearchKey(normalizeName(spelling).split(" "))));
 }
 
 /** Returns name with each optional punctuation mark replaced by a space or left out, in every combination. */

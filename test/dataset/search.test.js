@@ -82,6 +82,17 @@ describeWithFullDataset("search", () => {
     expect(missedEntities).toEqual([]);
   });
 
+  test("the results are never empty while a sampled name with punctuation is typed", () => {
+    const names = [...sourceData.municipalities, ...sourceData.entities].map(({ name }) => name);
+    const getRandom = createSeededRandom(3);
+    const queries = [..."(,/-'."]
+      .map((mark) => names.filter((name) => name.includes(mark)))
+      .flatMap((namesWithMark) => sampleItems(namesWithMark, 15, getRandom))
+      .flatMap((name) => Array.from(name, (_character, index) => name.slice(0, index + 1)));
+
+    expect(queries.filter((query) => searchCodes(query).length === 0)).toEqual([]);
+  });
+
   describe("on seeded partial queries", () => {
     let queries;
 

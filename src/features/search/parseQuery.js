@@ -1,19 +1,17 @@
 import { restoreArticle } from "../../geo/names/articles";
-import { foldCaseAndAccents } from "../../geo/normalizeName";
-import { splitWords } from "./placeIndexFormat";
+import { foldCaseAndAccents, normalizeName } from "../../geo/normalizeName";
 
 /** Matches a hyphen, an apostrophe or other punctuation in text that foldCaseAndAccents returned. */
 export const PUNCTUATION = /[^a-z0-9\s]/g;
 
 /**
- * Returns the word lists to search for, in order of preference. Punctuation separates words ("San-Roque"), or else
- * it is dropped ("Mont-blanc"). A query without letters or digits has no word list.
+ * Returns the distinct word lists to search for, in order of preference. A query without letters or digits has none.
+ * A final article is an inverted one ("Coruña, A"), or else the start of a word ("Covas (Sa"). Punctuation separates
+ * words ("San-Roque"), or else it is dropped ("Mont-blanc").
  */
 export function parseQuery(query) {
-  const text = foldCaseAndAccents(restoreArticle(query));
-  const words = splitWords(text);
-  if (words.length === 0) return [];
-
-  const joinedWords = splitWords(text.replace(PUNCTUATION, ""));
-  return joinedWords.length < words.length ? [words, joinedWords] : [words];
+  const spellings = [restoreArticle(query), query]
+    .map(foldCaseAndAccents)
+    .flatMap((text) => [text, text.replace(PUNCTUATION, "")]);
+  return [...new Set(spellings.map(normalizeName))].filter(Boolean).map((spelling) => spelling.split(" "));
 }

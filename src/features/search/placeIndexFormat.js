@@ -1,5 +1,3 @@
-import { normalizeName } from "../../geo/normalizeName";
-
 /*
  * The place index is a set of strings, so loading it builds nothing. `records` has one line per place:
  *
@@ -15,11 +13,6 @@ export const FIELD_SEPARATOR = "|";
 export const LINE_SEPARATOR = "\n";
 
 const NUMBER_MARKER = "#";
-
-/** Returns the normalized words of text. */
-export function splitWords(text) {
-  return normalizeName(text).split(" ").filter(Boolean);
-}
 
 /**
  * Joins normalized words into a search key: ["poligono", "3"] gives "Poligono#3". A capital or NUMBER_MARKER occurs

@@ -41,6 +41,7 @@ describe("matching", () => {
     ["Riba-roja d'Ebre", "riba-roja debre"],
     ["Vil.lanueva", "villanueva"],
     ["A Coruña", "Coruña, A"],
+    ["Covas (San Xoán)", "Covas (Sa"],
     ["Santiago de Compostela", "sant comp"],
     ["Quilòmetre 3", "quil 3"],
   ])("%s is found by %s", (name, query) => {
