@@ -50,6 +50,8 @@ export async function scanPhotoLibrary(services, { signal, onProgress } = {}) {
 
   const nowMs = clock.getNow().getTime();
   const indexAssets = createAssetIndexer(services, table, nowMs);
+  // The indexer loads the boundaries on first use, which costs as much as several batches.
+  await yieldToEventLoop();
   const foundCodes = new Set();
   await forEachBatch(assets, { batchSize: LOCATION_BATCH_SIZE, signal }, async (batch, processedCount) => {
     await indexAssets(batch);

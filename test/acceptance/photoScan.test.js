@@ -158,3 +158,17 @@ test("Done returns to Settings, which shows the time of the scan", async () => {
 
   expect(screen.getByText(/^Last scan 1[123] Oct 2026/)).toBeOnTheScreen();
 });
+
+test("a scan started from Detail returns there with suggestions", async () => {
+  const { user } = await renderApp({
+    storedState: { visits: [buildVisit({ municipalityCode: TOLEDO_CODE, date: "2020" })] },
+    standIns: { photoLibrary: { assets: ASSETS.slice(1) } },
+    routes: [{ name: "Detail", params: { municipalityCode: TOLEDO_CODE } }],
+  });
+  await pressScanButton(user, /^Look for photos/);
+  await pressScanButton(user);
+
+  await pressScanButton(user, "Done");
+
+  expect(await screen.findAllByRole("button", { name: /^Add suggested photo/ })).toHaveLength(2);
+});
