@@ -9,9 +9,9 @@ const ZOOMED_SCALE = 700;
 
 // Widths are in points, at COUNTRY_SCALE and from ZOOMED_SCALE on.
 const STROKES = {
-  municipality: { countryWidth: 0.2, zoomedWidth: 0.6, opacity: 0.42 },
-  province: { countryWidth: 0.5, zoomedWidth: 1.6, opacity: 0.7 },
-  coast: { countryWidth: 0.6, zoomedWidth: 1, opacity: 0.8 },
+  municipality: { countryWidth: 0.2, zoomedWidth: 0.6, color: "municipalityStroke", opacity: 1 },
+  province: { countryWidth: 0.5, zoomedWidth: 1.6, color: "borderStroke", opacity: 0.7 },
+  coast: { countryWidth: 0.6, zoomedWidth: 1, color: "borderStroke", opacity: 0.8 },
 };
 
 function getStrokeWidth({ countryWidth, zoomedWidth }, scale) {
@@ -31,7 +31,7 @@ export const BorderLayer = memo(function BorderLayer({ frame, colors }) {
               testID={`map-border-${kind}`}
               d={d}
               fill="transparent"
-              stroke={colors.borderStroke}
+              stroke={colors[STROKES[kind].color]}
               strokeOpacity={STROKES[kind].opacity}
               strokeWidth={getStrokeWidth(STROKES[kind], frame.camera.scale) / getPathScale(frame)}
               strokeLinejoin="bevel"

@@ -1,6 +1,10 @@
 import { buildAllVisits, buildCollectorVisits, buildVisit } from "../sampleVisits";
 
+const LA_OROTAVA_CODE = "38026";
+const LLOCNOU_CODE = "46152";
+const TOLEDO_CODE = "45168";
 const TORRELAGUNA_CODE = "28151";
+const VILLARCAYO_CODE = "09903";
 
 const buildCollectorState = ({ dataset }) => ({ visits: buildCollectorVisits(dataset) });
 
@@ -21,7 +25,7 @@ export const mapScenarios = {
   "map-some-visits": { storedState: buildCollectorState },
   "map-all-visited": { storedState: ({ dataset }) => ({ visits: buildAllVisits(dataset) }) },
   "map-zoomed": {
-    ...buildCardScenario("39075", "2023-08-05"),
+    ...buildCardScenario(TOLEDO_CODE, "2023-08-05"),
     play: async ({ screen, user, t }) => {
       await screen.findByRole("button", { name: t("map.showAll") });
       await user.click(screen.getByRole("button", { name: t("common.close") }));
@@ -29,7 +33,7 @@ export const mapScenarios = {
   },
   "map-card-unvisited": buildCardScenario(TORRELAGUNA_CODE),
   "map-card-visited": buildCardScenario(TORRELAGUNA_CODE, "2024-03-01"),
-  "map-card-long-name": buildCardScenario("09903", "1998"),
-  "map-card-canaries": buildCardScenario("38026"),
-  "map-card-smallest": buildCardScenario("46152"),
+  "map-card-long-name": buildCardScenario(VILLARCAYO_CODE, "1998"),
+  "map-card-canaries": buildCardScenario(LA_OROTAVA_CODE),
+  "map-card-smallest": buildCardScenario(LLOCNOU_CODE),
 };

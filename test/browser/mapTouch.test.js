@@ -113,3 +113,15 @@ test("holding the card's button marks", async () => {
 
   expect(await page.getByLabel("1 of 8,220 municipalities").count()).toBe(1);
 });
+
+test("with Reduce Motion, a focused municipality fades in and its card opens", async () => {
+  const { page } = await openMap({ scenario: "map-card-unvisited" });
+  await page.emulateMedia({ reducedMotion: "reduce" });
+
+  await page.reload();
+
+  await page.getByTestId("map-settled").waitFor();
+  await page.waitForFunction((map) => map.style.opacity === "1", await page.getByLabel("Map of Spain").elementHandle());
+  const { y, height } = await page.getByTestId("municipality-card").boundingBox();
+  expect(y + height).toBeLessThan(page.viewportSize().height);
+});

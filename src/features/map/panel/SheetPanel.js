@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   background: {
     marginHorizontal: -1,
     borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
