@@ -25,6 +25,8 @@ export const stats = {
     added_one: "+{{count, integer}} new",
     added_other: "+{{count, integer}} new",
     pointLabel: "{{month}}: {{cumulativeCount, integer}} in total, {{addedCount, integer}} new",
+    nextMonth: "Next month",
+    previousMonth: "Previous month",
     undated_one: "Starts from {{count, integer}} visit with no date.",
     undated_other: "Starts from {{count, integer}} visits with no date.",
   },

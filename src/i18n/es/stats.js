@@ -25,6 +25,8 @@ export const stats = {
     added_one: "+{{count, integer}} nuevo",
     added_other: "+{{count, integer}} nuevos",
     pointLabel: "{{month}}: {{cumulativeCount, integer}} en total, {{addedCount, integer}} ese mes",
+    nextMonth: "Mes siguiente",
+    previousMonth: "Mes anterior",
     undated_one: "Parte de {{count, integer}} visita sin fecha.",
     undated_other: "Parte de {{count, integer}} visitas sin fecha.",
   },

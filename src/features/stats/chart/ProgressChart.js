@@ -13,7 +13,6 @@ import { buildCountTicks } from "./chartScales";
 const COUNT_AXIS_WIDTH = 42;
 const PLOT_ASPECT_RATIO = 3.2;
 const MARKER_SIZE = 12;
-const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 /** A tap selects a month. So does a drag after a short hold, which leaves scrolling and the back gesture free. */
 function createSelectionGesture(onSelect) {
@@ -69,7 +68,10 @@ export function ProgressChart({ series, width }) {
       accessibilityRole="adjustable"
       accessibilityLabel={t("stats.chart.title")}
       aria-valuetext={t("stats.chart.pointLabel", { ...point, month: formatMonth(point.month) })}
-      accessibilityActions={ADJUST_ACTIONS}
+      accessibilityActions={[
+        { name: "increment", label: t("stats.chart.nextMonth") },
+        { name: "decrement", label: t("stats.chart.previousMonth") },
+      ]}
       onAccessibilityAction={({ nativeEvent }) =>
         selectIndex(selectedIndex + (nativeEvent.actionName === "increment" ? 1 : -1))
       }
