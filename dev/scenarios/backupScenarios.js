@@ -1,4 +1,5 @@
 import { serializeBackup } from "../../src/features/backup/serializeBackup";
+import { buildErasedVisit, buildRescannedVisit } from "../deletedVisits";
 import { buildCollectorVisits, buildVisit } from "../sampleVisits";
 
 const EXPORTED_AT = "2026-09-20T17:45:00.000Z";
@@ -68,11 +69,13 @@ function createImportScenario({ storedState, buildFile, actionKey = "importJson"
 const editedBackup = { storedState: buildCollectorState, buildFile: buildEditedBackupFile };
 const backupAfterDeletion = {
   storedState: ({ dataset }) => ({
-    visits: buildCollectorVisits(dataset).map(({ municipalityCode }) =>
-      buildVisit({ municipalityCode, date: null, deleted: true, updatedAt: "2026-10-12T09:00:00.000Z" }),
-    ),
+    visits: buildCollectorVisits(dataset).map(buildErasedVisit),
   }),
   buildFile: (dataset) => buildBackupFile(buildCollectorVisits(dataset)),
+};
+const backupAfterRescan = {
+  storedState: ({ dataset }) => ({ visits: buildCollectorVisits(dataset).map(buildRescannedVisit) }),
+  buildFile: backupAfterDeletion.buildFile,
 };
 const identicalBackup = {
   storedState: ({ dataset }) => ({ visits: buildCollectorVisits(dataset) }),
@@ -93,6 +96,7 @@ export const backupScenarios = {
   "import-merge": createImportScenario(editedBackup),
   "import-merge-changes": createImportScenario(editedBackup, "groups.changed"),
   "import-merge-deleted": createImportScenario(backupAfterDeletion),
+  "import-merge-rescanned": createImportScenario(backupAfterRescan),
   "import-merge-identical": createImportScenario(identicalBackup),
   "import-replace": createImportScenario(editedBackup, "json.replace"),
   "import-replace-dialog": createImportScenario(editedBackup, "json.replace", "json.replaceAction"),
@@ -102,6 +106,10 @@ export const backupScenarios = {
   "import-csv-new": createImportScenario(spreadsheet, "groups.new"),
   "import-csv-visited": createImportScenario(spreadsheet, "groups.existing"),
   "import-csv-rejected": createImportScenario(spreadsheet, "groups.rejected"),
+  "import-csv-unread-ticks": createImportScenario({
+    ...spreadsheet,
+    buildFile: () => ({ name: "pueblos.csv", content: "Municipio;Ruta\nAlbarracín;sí\nCudillero;no\nRonda;sí\n" }),
+  }),
   "import-csv-error": createImportScenario({
     ...spreadsheet,
     buildFile: () => ({ name: "towns.csv", content: "Town,Date\nToledo,4/3/2021\nCuenca,8/15/2019\n" }),

@@ -22,7 +22,7 @@ export function mergeBackupVisits(visits) {
   return writeVisits("restore", (records) => planBackupMerge(records, visits));
 }
 
-/** Like mergeBackupVisits, and also revives the visits that a merge loses to later deletions. */
+/** Like mergeBackupVisits, and also restores the visits, dates, notes and photos that a merge loses to later deletions. */
 export function restoreBackupVisits(visits) {
   return writeVisits("restore", (records, now) => planBackupRestore(records, visits, now));
 }

@@ -10,7 +10,7 @@ import {
   replaceVisits,
   restoreBackupVisits,
 } from "./importActions";
-import { undoChange } from "./visitActions";
+import { markVisit, undoChange, unmarkVisit } from "./visitActions";
 import { selectVisit, selectVisitPhotos, selectVisitRecords } from "./visitSelectors";
 
 const TOLEDO_CODE = "45168";
@@ -127,6 +127,18 @@ describe("mergeBackupVisits", () => {
   });
 });
 
+test("findVisitsLostToDeletion leaves out a visit that a merge revives over an undone mark", () => {
+  const undoneMark = buildVisit({
+    municipalityCode: TOLEDO_CODE,
+    date: null,
+    deleted: true,
+    createdAt: NOW,
+    updatedAt: NOW,
+  });
+
+  expect(findVisitsLostToDeletion({ [TOLEDO_CODE]: undoneMark }, [toledoVisit])).toEqual([]);
+});
+
 describe("restoreBackupVisits", () => {
   test("revives a deleted visit with its date, note and photos", async () => {
     const store = createTestStore({ visits: [toledoVisit] });
@@ -136,6 +148,46 @@ describe("restoreBackupVisits", () => {
 
     expect(getVisit(store, TOLEDO_CODE)).toMatchObject({ date: "2020-05-09", note: "Sunset" });
     expect(getPhotos(store, TOLEDO_CODE)).toMatchObject([{ ...photo, thumbPath: null }]);
+  });
+
+  test("restores the date, note and photos of a visit that was deleted and scanned again", async () => {
+    const store = createTestStore({ visits: [toledoVisit] });
+    await store.dispatch(deleteAllData());
+    store.dispatch(importScannedVisits({ newVisits: [{ municipalityCode: TOLEDO_CODE, date: "2016-08-01" }] }));
+
+    store.dispatch(restoreBackupVisits([toledoVisit]));
+
+    expect(getVisit(store, TOLEDO_CODE)).toMatchObject({ date: "2020-05-09", note: "Sunset" });
+    expect(getPhotos(store, TOLEDO_CODE)).toMatchObject([{ ...photo, thumbPath: null }]);
+  });
+
+  test("restores the date and note of a visit that was unmarked and marked again", () => {
+    const store = createTestStore({ visits: [toledoVisit] });
+    store.dispatch(unmarkVisit(TOLEDO_CODE));
+    store.dispatch(markVisit({ municipalityCode: TOLEDO_CODE }));
+
+    store.dispatch(restoreBackupVisits([toledoVisit]));
+
+    expect(getVisit(store, TOLEDO_CODE)).toMatchObject({ date: "2020-05-09", note: "Sunset" });
+  });
+
+  test("keeps a date and a note that were entered after the deletion", async () => {
+    const store = createTestStore({ visits: [toledoVisit] });
+    await store.dispatch(deleteAllData());
+    store.dispatch(importCsvVisits([{ municipalityCode: TOLEDO_CODE, date: "2023", note: "Corpus" }]));
+
+    store.dispatch(restoreBackupVisits([toledoVisit]));
+
+    expect(getVisit(store, TOLEDO_CODE)).toMatchObject({ date: "2023", note: "Corpus" });
+  });
+
+  test("keeps an earlier date that a scan found", () => {
+    const store = createTestStore({ visits: [toledoVisit] });
+    store.dispatch(importScannedVisits({ earlierDates: [{ municipalityCode: TOLEDO_CODE, date: "2016-08-01" }] }));
+
+    store.dispatch(restoreBackupVisits([toledoVisit]));
+
+    expect(getVisit(store, TOLEDO_CODE).date).toBe("2016-08-01");
   });
 
   test("merges a visit that is not deleted", () => {

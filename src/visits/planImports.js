@@ -4,6 +4,7 @@ import { haveSameContent } from "./compareRecords";
 import { getGreaterValue } from "./compareValues";
 import { indexRemoteVisits, mergeRemoteRecords } from "./mergeRemoteRecords";
 import { mergeVisit } from "./mergeVisit";
+import { restoreDeletedContent } from "./restoreDeletedContent";
 import { getEditTimestamp, stampFields, supersedeField, supersedeSource, upsertPhotos } from "./stampRecord";
 import { compareVisitDates } from "./visitDate";
 import { editRecord, markRecord, unmarkRecord } from "./visitEdits";
@@ -84,18 +85,30 @@ export function planBackupMerge(records, visits) {
 
 /** Returns the live `visits` that a merge leaves unmarked because their local tombstone is newer. */
 export function findVisitsLostToDeletion(records, visits) {
-  return visits.filter((visit) => {
-    const record = records[visit.municipalityCode];
-    return !visit.deleted && record?.deleted && mergeVisit(record, visit).deleted;
+  const deletedVisits = visits.filter((visit) => !visit.deleted && records[visit.municipalityCode]?.deleted);
+  const revivedCodes = new Set(summarizePlan(records, planBackupMerge(records, deletedVisits)).addedCodes);
+  return deletedVisits.filter((visit) => !revivedCodes.has(visit.municipalityCode));
+}
+
+/** Merges and completes each of `visits` that is live in `records` but has lost its date, its note or a photo. */
+export function planContentRestore(records, visits, now) {
+  return buildBackupRecords(records, visits).flatMap((backupRecord) => {
+    const record = records[backupRecord.municipalityCode];
+    if (!isLiveRecord(record) || backupRecord.deleted || haveSameContent(record, backupRecord)) return [];
+
+    const mergedRecord = mergeVisit(record, backupRecord);
+    const restoredRecord = restoreDeletedContent(mergedRecord, backupRecord, now);
+    return restoredRecord === mergedRecord ? [] : restoredRecord;
   });
 }
 
-/** Restores the `visits` that a merge would lose to a later deletion, and merges the rest. */
+/** Restores the visits and the content that a merge would lose to a later deletion, and merges the rest. */
 export function planBackupRestore(records, visits, now) {
   const lostVisits = findVisitsLostToDeletion(records, visits);
-  const lostCodes = new Set(lostVisits.map((visit) => visit.municipalityCode));
-  const otherVisits = visits.filter((visit) => !lostCodes.has(visit.municipalityCode));
-  return restoreVisits(records, lostVisits, now).concat(planBackupMerge(records, otherVisits));
+  const restoredRecords = restoreVisits(records, lostVisits, now).concat(planContentRestore(records, visits, now));
+  const restoredCodes = new Set(restoredRecords.map((record) => record.municipalityCode));
+  const otherVisits = visits.filter((visit) => !restoredCodes.has(visit.municipalityCode));
+  return restoredRecords.concat(planBackupMerge(records, otherVisits));
 }
 
 /** Restores all of `visits` and unmarks every other visit. */

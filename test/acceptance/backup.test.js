@@ -1,5 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { buildRescannedVisit } from "../../dev/deletedVisits";
 import { buildPhoto, buildVisit } from "../../dev/sampleVisits";
+import { serializeBackup } from "../../src/features/backup/serializeBackup";
 import { confirmReplace, exportFromSettings, pickInSettings, pressButton } from "../helpers/backupActions";
 import { buildBackupText } from "../helpers/buildBackupText";
 import { getVisitContent, readStoredVisits } from "../helpers/readStoredVisits";
@@ -120,6 +122,26 @@ describe("Merge", () => {
     await pressButton(app.user, "Merge with my visits");
 
     expect(await readStoredVisits(app)).toEqual(VISIT_CONTENTS);
+  });
+
+  test("offers to restore the note and photos of a visit that was marked again after Delete all data", async () => {
+    const app = await renderSettings({ visits: VISITS.slice(2).map(buildRescannedVisit) });
+    await pickInSettings(app, serializeBackup({ [TOLEDO_CODE]: VISITS[2] }, app.services.clock.getNow()));
+
+    await app.user.press(screen.getByRole("checkbox", { name: /Restore the details of 1 visit/ }));
+    await pressButton(app.user, "Merge with my visits");
+
+    expect(await readStoredVisits(app)).toEqual([{ ...VISIT_CONTENTS[2], source: "photos" }]);
+  });
+
+  test("the result counts the deleted visits that were not restored", async () => {
+    const app = await renderSettings({ visits: VISITS.slice(2).map(buildRescannedVisit) });
+    const records = Object.fromEntries(VISITS.map((visit) => [visit.municipalityCode, visit]));
+    await pickInSettings(app, serializeBackup(records, app.services.clock.getNow()));
+
+    await pressButton(app.user, "Merge with my visits");
+
+    expect(screen.getByText(/1 visit has deleted data that wasn’t restored/)).toBeOnTheScreen();
   });
 
   test("counts the records with unknown codes", async () => {

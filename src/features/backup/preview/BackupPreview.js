@@ -3,21 +3,19 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { AppButton } from "../../../../components/AppButton";
 import { AppText } from "../../../../components/AppText";
-import { Card } from "../../../../components/Card";
-import { CheckCircle } from "../../../../components/CheckCircle";
-import { ListRow } from "../../../../components/ListRow";
 import { Notice } from "../../../../components/Notice";
 import { SegmentedControl } from "../../../../components/SegmentedControl";
 import { useServices } from "../../../context/ServicesContext";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { mergeBackupVisits, replaceVisits, restoreBackupVisits } from "../../../redux/importActions";
 import { selectVisitRecords } from "../../../redux/visitSelectors";
-import { findVisitsLostToDeletion } from "../../../visits/planImports";
+import { findVisitsLostToDeletion, planContentRestore } from "../../../visits/planImports";
 import { isLiveRecord } from "../../../visits/visitRecord";
 import { BackupVisitRow, ChangedVisitRow } from "./BackupRows";
 import { buildBackupPreview } from "./buildBackupPreview";
 import { ImportPreview } from "./ImportPreview";
 import { ReplaceButton } from "./ReplaceButton";
+import { RestoreOption } from "./RestoreOption";
 
 const ACTION_CREATOR_BY_MODE = { merge: mergeBackupVisits, restore: restoreBackupVisits, replace: replaceVisits };
 
@@ -31,6 +29,11 @@ export function BackupPreview({ content: { visits, skippedCount, exportedAt }, f
   const segment = mode === "replace" ? "replace" : "merge";
 
   const deletedCount = useMemo(() => findVisitsLostToDeletion(records, visits).length, [records, visits]);
+  const incompleteCount = useMemo(
+    () => planContentRestore(records, visits, clock.getNow()).length,
+    [records, visits, clock],
+  );
+  const restorableCount = deletedCount + incompleteCount;
   const { added, changed, removed } = useMemo(
     () => buildBackupPreview(dataset, records, { visits, mode, now: clock.getNow() }),
     [dataset, records, visits, mode, clock],
@@ -39,7 +42,8 @@ export function BackupPreview({ content: { visits, skippedCount, exportedAt }, f
 
   function applyImport() {
     const counts = { added: added.length, changed: changed.length, removed: removed.length };
-    onApply(ACTION_CREATOR_BY_MODE[mode](visits), { ...counts, skippedRecords: skippedCount });
+    const notRestored = mode === "merge" ? restorableCount : 0;
+    onApply(ACTION_CREATOR_BY_MODE[mode](visits), { ...counts, notRestored, skippedRecords: skippedCount });
   }
 
   const groups = [
@@ -87,18 +91,13 @@ export function BackupPreview({ content: { visits, skippedCount, exportedAt }, f
         onChange={setMode}
       />
       <AppText color="textSecondary">{t(`backup.json.${segment}Hint`)}</AppText>
-      {segment === "merge" && deletedCount > 0 && (
-        <Card isPadded={false}>
-          <ListRow
-            role="checkbox"
-            aria-checked={mode === "restore"}
-            icon="delete-restore"
-            title={t("backup.json.restoreDeleted", { count: deletedCount })}
-            description={t("backup.json.restoreDeletedHint", { count: deletedCount })}
-            trailing={<CheckCircle isChecked={mode === "restore"} />}
-            onPress={() => setMode(mode === "restore" ? "merge" : "restore")}
-          />
-        </Card>
+      {segment === "merge" && restorableCount > 0 && (
+        <RestoreOption
+          deletedCount={deletedCount}
+          incompleteCount={incompleteCount}
+          isChecked={mode === "restore"}
+          onPress={() => setMode(mode === "restore" ? "merge" : "restore")}
+        />
       )}
     </ImportPreview>
   );

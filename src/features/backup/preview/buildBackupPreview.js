@@ -4,7 +4,7 @@ const PLAN_BY_MODE = { merge: planBackupMerge, restore: planBackupRestore, repla
 
 /**
  * Returns what importing visits into records (an object by code) would do: { added, changed, removed }. added and
- * removed hold visits, and changed holds { before, after }. The mode "restore" is a merge that also revives visits.
+ * removed hold visits, and changed holds { before, after }. The mode "restore" is a merge that undoes deletions.
  */
 export function buildBackupPreview(dataset, records, { visits, mode, now }) {
   const plannedRecords = PLAN_BY_MODE[mode](records, visits, now);
