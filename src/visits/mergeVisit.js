@@ -9,7 +9,7 @@ function compareTiedDeletions(first, second) {
 }
 
 /** A known date beats null, a date beats its own prefix, and otherwise the earlier date wins. */
-function compareTiedDates(first, second) {
+export function compareTiedDates(first, second) {
   const differsInPrecision = first === null || second === null || first.startsWith(second) || second.startsWith(first);
   return differsInPrecision ? compareValues(first, second) : compareValues(second, first);
 }

@@ -62,6 +62,20 @@ test("lists a rejected row with its number and cause", async () => {
   expect(screen.getByText("The date 1/1/2062 is in the future")).toBeOnTheScreen();
 });
 
+test("says how it reads a date that could be month first", async () => {
+  await renderPreview(["Toledo;4/3/2021;"]);
+
+  expect(screen.getByText(/Dates are read day first: in row 2, 4\/3\/2021 is/)).toBeOnTheScreen();
+});
+
+test("warns that the ticks of an unknown column are not read", async () => {
+  const app = await renderSettings([]);
+
+  await pickInSettings(app, "Municipio;Ruta\nToledo;x\nCuenca;", "Import CSV");
+
+  expect(screen.getByText(/If column Ruta says where you’ve been/)).toBeOnTheScreen();
+});
+
 test.each([
   ["date", { date: "2024-05-30", note: "" }, { date: "2024-05-30", note: "From the file" }],
   ["note", { date: null, note: "Corpus" }, { date: "1998", note: "Corpus" }],

@@ -44,6 +44,25 @@ describeWithFullDataset("CSV import", () => {
   });
 
   test.each([
+    ["Álava/Araba", "01001"],
+    ["Álava (Araba)", "01001"],
+    ["01 Araba/Álava", "01001"],
+    ["Euskadi", "01001"],
+    ["Alacant-Alicante", "03002"],
+    ["C. Valenciana", "03002"],
+    ["Balears, Illes", "07001"],
+    ["Castellón de la Plana", "12001"],
+    ["Catalunya", "17001"],
+    ["Logroño", "26001"],
+    ["Asturias, Principado de", "33037"],
+    ["S/C de Tenerife", "38001"],
+    ["Santander", "39001"],
+    ["Toledo (provincia)", "45001"],
+  ])("accepts the province spelling %s", (province, code) => {
+    expect(importCodes([{ name: testDataset.getMunicipality(code).name, province }])).toEqual([code]);
+  });
+
+  test.each([
     ["Moya", "Gran Canaria", "35013"],
     ["Mieres", "Cataluña", "17105"],
   ])("resolves %s by the island or community %s", (name, province, expectedCode) => {

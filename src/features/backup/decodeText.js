@@ -1,10 +1,15 @@
 import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { ensureString } from "ensure-string";
 
-// ensure-string uses the global TextDecoder, and Expo's supports only UTF-8. This polyfill is a superset of it.
-globalThis.TextDecoder = TextDecoder;
-
 /** Decodes UTF-8, Windows-1252, or UTF-16 with a byte order mark. */
 export function decodeText(bytes) {
-  return ensureString(bytes);
+  // ensure-string reads the global TextDecoder, and Expo's supports only UTF-8. The call is synchronous, so no other
+  // code, such as Expo's fetch and URL, sees the polyfill.
+  const platformDecoder = globalThis.TextDecoder;
+  globalThis.TextDecoder = TextDecoder;
+  try {
+    return ensureString(bytes);
+  } finally {
+    globalThis.TextDecoder = platformDecoder;
+  }
 }

@@ -1,4 +1,4 @@
-import { compareVisitDates } from "../../../visits/visitDate";
+import { compareTiedDates } from "../../../visits/mergeVisit";
 import { isValidNote } from "../../../visits/visitSchema";
 
 /**
@@ -13,7 +13,7 @@ export function combineRows(rows) {
     const visit = visitsByCode.get(municipalityCode) ?? { municipalityCode, date: null, note: "", rowNumbers: [] };
     visitsByCode.set(municipalityCode, visit);
     visit.rowNumbers.push(rowNumber);
-    visit.date = getEarliestDate(visit.date, date);
+    visit.date = compareTiedDates(visit.date, date) >= 0 ? visit.date : date;
 
     const combinedNote = appendNote(visit.note, note);
     if (!isValidNote(combinedNote)) {
@@ -23,13 +23,6 @@ export function combineRows(rows) {
     }
   }
   return { visits: [...visitsByCode.values()], rejectedRows };
-}
-
-function getEarliestDate(firstDate, secondDate) {
-  if (firstDate === null || secondDate === null) {
-    return firstDate ?? secondDate;
-  }
-  return compareVisitDates(firstDate, secondDate) <= 0 ? firstDate : secondDate;
 }
 
 function appendNote(combinedNote, note) {

@@ -1,14 +1,20 @@
 import { getNameKey } from "../../../geo/names/nameForms";
+import { findProvinceCodes } from "./findProvinceCodes";
 import { memoizeByText } from "./memoizeByText";
+import { readIndexedCodes } from "./readIndexedCodes";
 
 // An INE code as spreadsheets write it: 01059, 1059, 1.059, 1059.0, '01059, ="01059", or the 11-digit 01059000000.
 const CODE_PATTERN = /^=?["']?(\d{1,2})[.,]?(\d{3})(?:0{6}|[.,]0+)?"?$/;
-const PROVINCE_CODE_PATTERN = /^\d{1,2}$/;
+// INE's CMUN column numbers the municipalities of each province.
+const NUMBER_IN_PROVINCE_PATTERN = /^\d{1,3}$/;
+// "33037" or "33037 Mieres".
+const NAME_WITH_CODE_PATTERN = /^(\d{5})(?:[\s,;-]+(.+))?$/;
+const LETTER_PATTERN = /[a-z]/i;
 // "Mieres (Asturias)", "Mieres, Asturias" or "Mieres - Asturias".
 const NAME_WITH_PROVINCE_PATTERN = /^(.+)(?:[,;\t(]| [-–] )([^,;\t()]+)\)?$/;
 
 /**
- * Returns matchMunicipality({ code, name, province }), which resolves those cells of a row to one of:
+ * Returns matchMunicipality({ code, name, province, isIneCode }), which resolves a row to one of:
  * - { municipalityCode }, when they identify one municipality;
  * - { cause, candidateCodes }, when the user has to choose;
  * - { cause }, when there is no candidate.
@@ -18,27 +24,30 @@ export function createMunicipalityMatcher(dataset) {
 
   const findNameCodes = memoizeByText((name) => {
     const key = getNameKey(name);
-    return { officialCodes: readCodes(codesByOfficialName, key), otherCodes: readCodes(codesByOtherName, key) };
+    return {
+      officialCodes: readIndexedCodes(codesByOfficialName, key),
+      otherCodes: readIndexedCodes(codesByOtherName, key),
+    };
   });
-  const findProvinceCodes = memoizeByText((province) =>
-    PROVINCE_CODE_PATTERN.test(province)
-      ? [province.padStart(2, "0")]
-      : readCodes(provinceCodesByRegionName, getNameKey(province)),
-  );
+  const getProvinceCodes = memoizeByText((province) => findProvinceCodes(provinceCodesByRegionName, province));
 
   /** An official name wins over an alias. An empty province matches every municipality. */
   function findCandidateCodes(name, province) {
     const { officialCodes, otherCodes } = findNameCodes(name);
-    const isInProvince = (code) => !province || findProvinceCodes(province).includes(dataset.getProvinceCode(code));
+    const isInProvince = (code) => !province || getProvinceCodes(province).includes(dataset.getProvinceCode(code));
     const codes = officialCodes.filter(isInProvince);
     return codes.length > 0 ? codes : otherCodes.filter(isInProvince);
   }
 
-  /** A postal code looks like an INE code, so a name that belongs to another municipality makes the row ambiguous. */
-  function matchByCode(municipalityCode, name) {
+  /** A postal code looks like an INE code. Unless isIneCode is true, a name in the row has to confirm the code. */
+  function matchByCode(municipalityCode, name, isIneCode) {
     const { officialCodes, otherCodes } = findNameCodes(name);
     const nameCodes = new Set(officialCodes.concat(otherCodes));
-    if (nameCodes.size === 0 || nameCodes.has(municipalityCode)) {
+    if (nameCodes.size === 0) {
+      const isTrusted = isIneCode || !LETTER_PATTERN.test(name);
+      return isTrusted ? { municipalityCode } : { cause: "unconfirmedCode", candidateCodes: [municipalityCode] };
+    }
+    if (nameCodes.has(municipalityCode)) {
       return { municipalityCode };
     }
     return { cause: "codeMismatch", candidateCodes: [municipalityCode, ...nameCodes] };
@@ -55,13 +64,22 @@ export function createMunicipalityMatcher(dataset) {
 
   function matchByNameWithProvince(text) {
     const [, name, province] = NAME_WITH_PROVINCE_PATTERN.exec(text) ?? [];
-    return province && findProvinceCodes(province).length > 0 ? matchByName(name, province) : null;
+    return province && getProvinceCodes(province).length > 0 ? matchByName(name, province) : null;
   }
 
-  return function matchMunicipality({ code, name, province }) {
-    const municipalityCode = parseCode(code || name);
+  function findMunicipalityCode({ code, province, isIneCode }) {
+    if (isIneCode && NUMBER_IN_PROVINCE_PATTERN.test(code) && getProvinceCodes(province).length === 1) {
+      return getProvinceCodes(province)[0] + code.padStart(3, "0");
+    }
+    return parseCode(code);
+  }
+
+  return function matchMunicipality(record) {
+    const cells = splitCodeFromName(record);
+    const { code, name, province, isIneCode } = cells;
+    const municipalityCode = findMunicipalityCode(cells);
     if (municipalityCode && dataset.hasMunicipality(municipalityCode)) {
-      return matchByCode(municipalityCode, name);
+      return matchByCode(municipalityCode, name, isIneCode);
     }
     if (name === "") {
       return { cause: code === "" ? "missingName" : "unknownCode" };
@@ -75,6 +93,7 @@ function parseCode(text) {
   return match && match[1].padStart(2, "0") + match[2];
 }
 
-function readCodes(index, key) {
-  return Object.hasOwn(index, key) ? index[key].split(" ") : [];
+function splitCodeFromName(record) {
+  const match = record.code === "" && NAME_WITH_CODE_PATTERN.exec(record.name);
+  return match ? { ...record, code: match[1], name: match[2] ?? "", isIneCode: false } : record;
 }

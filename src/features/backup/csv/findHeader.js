@@ -1,40 +1,50 @@
 import Papa from "papaparse";
 import { normalizeName } from "../../../geo/normalizeName";
+import { MAX_HEADER_ROW_NUMBER } from "./rowLimit";
 
 // The comma is last, so that a one-column file does not split an unquoted "Coruña, A".
-const DELIMITERS = [";", "\t", ","];
-const MAX_SCANNED_ROW_COUNT = 30;
+const DELIMITERS = [";", "\t", "|", ","];
 const MAX_SCANNED_LENGTH = 20_000;
 
-// Normalized labels without filler words. Of two columns for one field, the label listed first wins.
+// Labels as normalizeLabel returns them. Of two columns for one field, the label listed first wins.
 const LABELS_BY_FIELD = {
-  code: "codigo ine,cod ine,ine,ine code,codigo municipio,cod municipio,municipality code,municipalitycode,codigo,cod,code",
+  ineCode:
+    "codigo ine,cod ine,codigoine,codine,ine,ine code,codigo ine municipio,codigo municipio,cod municipio,cod mun," +
+    "codmun,cmun,municipality code,municipalitycode",
+  // These can also be postal codes or the user's own numbering.
+  code: "codigo,cod,code",
   name:
-    "municipio,municipality,nombre municipio,municipality name,municipios,municipalities,municipi,concello,udalerria," +
-    "localidad,pueblo,pueblos,town,ciudad,city,nombre,name,lugar,place,poblacion",
-  province: "provincia,province,nombre provincia,province name,prov,codigo provincia,province code,cpro",
+    "municipio,municipality,nombre municipio,municipality name,municipio visitado,municipios visitados,municipios," +
+    "municipalities,municipi,concello,concejo,udalerria,localidad,pueblo,pueblos visitados,pueblos,town,ciudad,city," +
+    "nombre,nombre actual,name,lugar,place,poblacion",
+  province: "provincia,province,nombre provincia,province name,prov,codigo provincia,cod prov,province code,cpro",
   date:
-    "fecha visita,visit date,date visit,date visited,primera visita,first visit,visitado el,visited on,fecha,date," +
-    "cuando,when,ano visita,ano,year",
+    "fecha visita,fecha primera visita,fecha 1 visita,visit date,date visit,date visited,primera visita,1 visita," +
+    "first visit,visitado el,visited on,fecha,fechas,date,data,cuando,when",
+  day: "dia,day",
+  month: "mes,month",
+  year: "ano visita,ano,year",
   note: "nota,notas,note,notes,comentario,comentarios,comment,comments,observaciones,descripcion,description",
-  visited: "visitado,visitada,visitados,visited",
+  visited:
+    "visitado,visitada,visitado a,visitados,visitat,visited,he estado,estado,visto,visita,visitas,n visitas," +
+    "numero visitas,visits",
 };
-const FILLER_WORDS = new Set(["de", "del", "la", "of", "the"]);
+const FILLER_PATTERN = / (?:de la|del|de|of the|of|si no|s n|yes no|y n)\b/g;
 
 /**
- * Returns { delimiter, rowIndex, labels, columnIndexByField } for the row and delimiter that name the most fields,
+ * Returns { delimiter, rowNumber, labels, columnIndexByField } for the row and delimiter that name the most fields,
  * or null when no row names a code or name column.
  */
 export function findHeader(text) {
   const sample = text.slice(0, MAX_SCANNED_LENGTH).replace(/\r\n?/g, "\n");
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse(sample, { delimiter, newline: "\n", preview: MAX_SCANNED_ROW_COUNT }).data.map((labels, rowIndex) => ({
+    Papa.parse(sample, { delimiter, newline: "\n", preview: MAX_HEADER_ROW_NUMBER }).data.map((cells, rowIndex) => ({
       delimiter,
-      rowIndex,
-      labels,
-      columnIndexByField: findColumnIndexes(labels),
+      rowNumber: rowIndex + 1,
+      labels: cells.map((cell) => cell.trim()),
+      columnIndexByField: findColumnIndexes(cells),
     })),
-  ).filter(({ columnIndexByField }) => "code" in columnIndexByField || "name" in columnIndexByField);
+  ).filter(({ columnIndexByField }) => ["ineCode", "code", "name"].some((field) => field in columnIndexByField));
 
   return candidates.reduce(
     (best, candidate) => (!best || compareHeaders(candidate, best) > 0 ? candidate : best),
@@ -44,7 +54,13 @@ export function findHeader(text) {
 
 function compareHeaders(first, second) {
   const countFields = (header) => Object.keys(header.columnIndexByField).length;
-  return countFields(first) - countFields(second) || first.labels.length - second.labels.length;
+  // A title row has empty cells or numbers beside it.
+  const countTextLabels = (header) => header.labels.filter((label) => /^\D/.test(label)).length;
+  return (
+    countFields(first) - countFields(second) ||
+    countTextLabels(first) - countTextLabels(second) ||
+    first.labels.length - second.labels.length
+  );
 }
 
 function findColumnIndexes(labels) {
@@ -59,10 +75,7 @@ function findColumnIndexes(labels) {
   return columnIndexByField;
 }
 
-/** Reduces "Fecha de la visita (dd/mm/aaaa)" to "fecha visita". */
+/** Reduces "Fecha de la visita (dd/mm/aaaa)" to "fecha visita", and "Visitado sí/no" to "visitado". */
 function normalizeLabel(label) {
-  return normalizeName(label.split("(")[0])
-    .split(" ")
-    .filter((word) => !FILLER_WORDS.has(word))
-    .join(" ");
+  return normalizeName(label.split("(")[0]).replace(FILLER_PATTERN, "");
 }

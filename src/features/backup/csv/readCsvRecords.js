@@ -1,123 +1,97 @@
-import Papa from "papaparse";
-import { ImportError } from "../ImportError";
+import { restoreArticle } from "../../../geo/names/articles";
 import { findHeader } from "./findHeader";
+import { findUnreadColumns } from "./findUnreadColumns";
 import { unescapeNote } from "./noteEscaping";
+import { assertRowCount } from "./rowLimit";
+import { splitListRows, splitTableRows } from "./splitRows";
 
-export const MAX_ROW_COUNT = 100_000;
-
-// Empty spreadsheet columns, quotes and list numbering ("12. ") around a name.
-const LINE_PREFIX_PATTERN = /^[\s,;"]*(?:\d+[.)]\s+)?/;
-const LINE_CONTENT_PATTERN = /^.*[^\s,;"]/;
-// A row of spaces, a typed rule ("-----") or a Markdown code fence has none of these characters.
-const CONTENT_PATTERN = /[^\s`=_*-]/;
-const NAME_LIST_HEADER = { delimiter: ";", rowIndex: -1, labels: [""], columnIndexByField: { name: 0 } };
+const NAME_LIST_HEADER = { delimiter: null, rowNumber: 0, labels: [""], columnIndexByField: { name: 0 } };
+const TOTAL_PATTERN = /^(?:sub)?total(?:es)?(?:[\s:]|$)/i;
+const NUMBER_PATTERN = /^[\d.,]+$/;
+const CODE_WITH_CHECK_DIGIT_PATTERN = /^\d{6}$/;
 
 /**
- * Splits text into { records, ignoredColumns, hasHeader }. Each non-empty row becomes a record of its cells' text:
- * { rowNumber, code, name, province, date, note, visited, hasExtraCells }. visited is null without such a column.
- * rowNumber is the number that a spreadsheet shows. Without a header, each line is one name.
+ * Splits text into { records, hasHeader, booleanColumns, ignoredColumns }. A record holds the text of a row's cells:
+ * { rowNumber, code, name, province, date, note, visited, isIneCode, isAboveHeader, hasExtraCells }.
+ * visited is null without such a column. Without a header, each line is one name.
  */
 export function readCsvRecords(text) {
-  const header = findHeader(text);
-  assertRowCount(text, header ?? NAME_LIST_HEADER);
-  const records = [];
+  const header = findHeader(text) ?? NAME_LIST_HEADER;
+  const hasHeader = header !== NAME_LIST_HEADER;
+  const rows = hasHeader ? splitTableRows(text, header.delimiter) : splitListRows(text);
+  const dataRows = rows.filter((row) => !isHeaderRow(row, header) && !isTotalRow(row, header));
+  const rowsBelowHeader = dataRows.filter((row) => row.rowNumber > header.rowNumber);
+  assertRowCount(rowsBelowHeader.length);
 
-  function addRow(cells, rowNumber) {
-    if (cells.some((cell) => CONTENT_PATTERN.test(cell))) {
-      records.push(buildRecord(cells, rowNumber, header ?? NAME_LIST_HEADER));
-    }
-  }
-
-  if (!header) {
-    forEachListLine(text, addRow);
-    return { records, ignoredColumns: [], hasHeader: false };
-  }
-  forEachTableRow(text, header, addRow);
-  return { records, ignoredColumns: getIgnoredColumns(header), hasHeader: true };
+  const records = removeCheckDigits(moveCodesFromNames(dataRows.map((row) => buildRecord(row, header))));
+  return { records, hasHeader, ...findUnreadColumns(rowsBelowHeader, header) };
 }
 
-/** Stops at the first row over the limit, so that an oversized file is refused before any slower pass. */
-function assertRowCount(text, { delimiter, rowIndex: headerRowIndex }) {
-  let rowCount = -(headerRowIndex + 1);
-  Papa.parse(text, {
-    delimiter,
-    // Papa Parse takes over a minute on Hermes to guess the line end of a file with many quoted fields.
-    newline: /\r(?!\n)|\n/.exec(text)?.[0] ?? "\n",
-    skipEmptyLines: "greedy",
-    // Fast mode splits the whole text before the first step.
-    fastMode: false,
-    step() {
-      rowCount += 1;
-      if (rowCount > MAX_ROW_COUNT) {
-        throw new ImportError("tooManyRows", { maxRowCount: MAX_ROW_COUNT });
-      }
-    },
-  });
+/** A sheet can repeat its header above each province. */
+function isHeaderRow({ cells }, { labels }) {
+  return labels.every((label, index) => label === cells[index]?.trim());
 }
 
-function forEachListLine(text, onRow) {
-  text.split(/\r\n?|\n/).forEach((line, lineIndex) => {
-    const name = LINE_CONTENT_PATTERN.exec(line.replace(LINE_PREFIX_PATTERN, ""))?.[0] ?? "";
-    onRow([name], lineIndex + 1);
-  });
+function isTotalRow({ cells }, { columnIndexByField: { ineCode, code, name, province } }) {
+  return [ineCode ?? code, name, province].some((index) => TOTAL_PATTERN.test(cells[index] ?? ""));
 }
 
-function forEachTableRow(text, { delimiter, rowIndex: headerRowIndex }, onRow) {
-  let rowNumber = 0;
-  Papa.parse(normalizeWhitespace(text, delimiter), {
-    delimiter,
-    newline: "\n",
-    step({ data: cells, errors }) {
-      rowNumber += 1;
-      // An unbalanced quote joins the following rows into one cell, so no later row can be trusted.
-      if (errors.length > 0) {
-        throw new ImportError("unbalancedQuote", { rowNumber });
-      }
-      if (rowNumber > headerRowIndex + 1) {
-        onRow(cells, rowNumber);
-      }
-    },
-  });
-}
-
-/**
- * Papa Parse accepts one kind of line end per file and no space before an opening quote. Outside quoted fields, this
- * converts each line end to "\n" and removes the spaces before an opening quote and at the end of a field.
- */
-function normalizeWhitespace(text, delimiter) {
-  const boundary = `[${delimiter}\\r\\n]`;
-  const pattern = new RegExp(`(?<=^|${boundary}) *((?:"[^"]*")+)|(\\r\\n?)|(?<! ) +(?=${boundary}|$)`, "g");
-  // String#replace keeps every match in memory, and Hermes fails on a sheet with a million empty rows.
-  const parts = [];
-  let position = 0;
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-    const [, quotedField, lineEnd] = match;
-    parts.push(text.slice(position, match.index), quotedField ?? (lineEnd ? "\n" : ""));
-    position = pattern.lastIndex;
-  }
-  return parts.join("") + text.slice(position);
-}
-
-function buildRecord(cells, rowNumber, { delimiter, labels, columnIndexByField }) {
-  const getCell = (field) => cells[columnIndexByField[field]] ?? "";
+function buildRecord(row, header) {
+  const { delimiter, labels, columnIndexByField } = header;
+  const cells = delimiter === "," ? joinInvertedArticle(row.cells, columnIndexByField.name) : row.cells;
+  const getCell = (field) => (field in columnIndexByField ? (cells[columnIndexByField[field]] ?? "").trim() : "");
   const extraCells = cells.slice(labels.length).filter((cell) => cell.trim() !== "");
   // A typed note in the last column can hold unquoted delimiters.
   const isNoteLast = columnIndexByField.note === labels.length - 1;
-  const noteCell = isNoteLast ? [getCell("note"), ...extraCells].join(delimiter) : getCell("note");
+  const noteCell = cells[columnIndexByField.note] ?? "";
+  const note = isNoteLast ? [noteCell, ...extraCells].join(delimiter) : noteCell;
+  const isIneCode = "ineCode" in columnIndexByField;
 
   return {
-    rowNumber,
-    code: getCell("code").trim(),
-    name: getCell("name").trim(),
-    province: getCell("province").trim(),
-    date: getCell("date").trim(),
-    note: unescapeNote(noteCell.trimStart()),
-    visited: "visited" in columnIndexByField ? getCell("visited").trim() : null,
+    rowNumber: row.rowNumber,
+    code: getCell(isIneCode ? "ineCode" : "code"),
+    name: getCell("name"),
+    province: getCell("province"),
+    date: getCell("date") || joinDateCells(getCell("day"), getCell("month"), getCell("year")),
+    note: unescapeNote(note.trimStart()),
+    visited: "visited" in columnIndexByField ? getCell("visited") : null,
+    isIneCode,
+    isAboveHeader: row.rowNumber <= header.rowNumber,
     hasExtraCells: !isNoteLast && extraCells.length > 0,
   };
 }
 
-function getIgnoredColumns({ labels, columnIndexByField }) {
-  const usedIndexes = Object.values(columnIndexByField);
-  return labels.map((label) => label.trim()).filter((label, index) => label !== "" && !usedIndexes.includes(index));
+/** A comma delimiter splits an unquoted "Granada, La", whose first half is another municipality. */
+function joinInvertedArticle(cells, nameIndex) {
+  if (nameIndex === undefined || !cells[nameIndex + 1]?.startsWith(" ")) {
+    return cells;
+  }
+  const name = restoreArticle(`${cells[nameIndex]},${cells[nameIndex + 1]}`);
+  return name.includes(",") ? cells : [...cells.slice(0, nameIndex), name, ...cells.slice(nameIndex + 2)];
+}
+
+/** Without a month, "3/2021" would read the day as March. A day column alone holds whole dates. */
+function joinDateCells(day, month, year) {
+  return month ? [day, month, year].filter(Boolean).join("/") : year || day;
+}
+
+/** Numbers are codes only where most names are numbers. Among names, "2019" is a heading and not the code 02019. */
+function moveCodesFromNames(records) {
+  const hasNumericName = ({ code, name }) => code === "" && NUMBER_PATTERN.test(name);
+  if (!isTrueOfMost(records, hasNumericName)) {
+    return records;
+  }
+  return records.map((record) => (hasNumericName(record) ? { ...record, code: record.name, name: "" } : record));
+}
+
+/** In a column of codes with INE's check digit, 10014 is 01001 and its check digit 4. */
+function removeCheckDigits(records) {
+  if (!isTrueOfMost(records, ({ code }) => CODE_WITH_CHECK_DIGIT_PATTERN.test(code))) {
+    return records;
+  }
+  return records.map((record) => ({ ...record, code: record.code.slice(0, -1) }));
+}
+
+function isTrueOfMost(records, predicate) {
+  return records.filter(predicate).length > records.length / 2;
 }

@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { AppButton } from "../../../../components/AppButton";
 import { AppText } from "../../../../components/AppText";
-import { Notice } from "../../../../components/Notice";
 import { useServices } from "../../../context/ServicesContext";
 import { importCsvVisits } from "../../../redux/importActions";
 import { selectVisitRecords } from "../../../redux/visitSelectors";
 import { buildCsvPreview } from "./buildCsvPreview";
+import { CsvNotices } from "./CsvNotices";
 import { AmbiguousRow, CsvVisitRow, ExistingVisitRow, RejectedRow } from "./CsvRows";
 import { ImportPreview } from "./ImportPreview";
 
@@ -18,7 +18,7 @@ export function CsvPreview({ content, fileName, onApply }) {
   const { clock, haptics } = useServices();
   const records = useSelector(selectVisitRecords);
   const [chosenCodes, setChosenCodes] = useState({});
-  const { ambiguousRows, ignoredColumns } = content;
+  const { ambiguousRows } = content;
   const { visits, newVisits, existingVisits, changedCount, unresolvedCount, rejectedRows } = useMemo(
     () => buildCsvPreview(records, content, { chosenCodes, now: clock.getNow() }),
     [records, content, chosenCodes, clock],
@@ -76,11 +76,7 @@ export function CsvPreview({ content, fileName, onApply }) {
       initialGroupKey="ambiguous"
       actions={actions}
     >
-      {ignoredColumns.length > 0 && (
-        <Notice
-          message={t("backup.csv.ignoredColumns", { count: ignoredColumns.length, labels: ignoredColumns.join(", ") })}
-        />
-      )}
+      <CsvNotices content={content} />
     </ImportPreview>
   );
 }

@@ -1,13 +1,9 @@
-import { testDataset } from "../../../../test/helpers/testDataset";
+import { CSV_IMPORT_TIME, parseCsvLines } from "../../../../test/helpers/parseCsvLines";
 import { MAX_NOTE_LENGTH } from "../../../visits/limits";
-import { parseVisitsCsv } from "../parseVisitsCsv";
 import { buildCsvPreview } from "./buildCsvPreview";
 
-const NOW = new Date(2026, 9, 12);
-
 function previewLines(lines, chosenCodes = {}) {
-  const content = parseVisitsCsv(testDataset, new TextEncoder().encode(lines.join("\n")), NOW);
-  return buildCsvPreview({}, content, { chosenCodes, now: NOW });
+  return buildCsvPreview({}, parseCsvLines(...lines), { chosenCodes, now: CSV_IMPORT_TIME });
 }
 
 test("combines a chosen row with the matched rows of its municipality", () => {
