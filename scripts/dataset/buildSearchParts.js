@@ -37,6 +37,10 @@ export function buildSearchParts(sourceData, dataset) {
       municipalityKeys: encodeKeyTable(municipalities, (place) => [place.label, ...place.alternativeNames]),
       entityKeys: encodeKeyTable(entities),
       postcodeKeys: encodeKeyTable(postcodes),
+      regions: listRegions(sourceData, dataset).map(({ names, members }) => ({
+        keys: encodeLine(["", ...listSearchKeys(names)]),
+        municipalityCodes: members.map(({ code }) => code).join(FIELD_SEPARATOR),
+      })),
     },
   };
 }
@@ -64,6 +68,27 @@ function listPostcodePlaces({ postcodes }) {
   return [...postcodes]
     .sort((first, second) => Number(first.postcode) - Number(second.postcode) || second.count - first.count)
     .map(({ postcode, municipalityCode }) => ({ label: postcode, placeType: "postcode", municipalityCode }));
+}
+
+/** Returns the provinces, autonomous communities and islands, each as `{ names, members }`. */
+function listRegions({ municipalities, provinces, communities }, dataset) {
+  const listMembers = (province) =>
+    municipalities.filter(({ code }) => dataset.getProvinceCode(code) === province.code);
+  const islandNames = new Set(municipalities.map(({ islandName }) => islandName).filter(Boolean));
+  return [
+    ...provinces.map((province) => ({
+      names: [province.name, ...province.alternativeNames],
+      members: listMembers(province),
+    })),
+    ...communities.map(({ code, name }) => ({
+      names: [name],
+      members: provinces.filter(({ communityCode }) => communityCode === code).flatMap(listMembers),
+    })),
+    ...Array.from(islandNames, (name) => ({
+      names: [name],
+      members: municipalities.filter(({ islandName }) => islandName === name),
+    })),
+  ];
 }
 
 function sortByPopulation(places) {

@@ -1,5 +1,6 @@
 import { isFormOfName } from "../../scripts/dataset/buildSearchParts";
 import { RESULT_LIMIT } from "../../src/features/search/searchPlaceIndex";
+import { removeArticle } from "../../src/geo/names/articles";
 import { getNameForms } from "../../src/geo/names/nameForms";
 import { normalizeName } from "../../src/geo/normalizeName";
 
@@ -32,6 +33,7 @@ export function createNaiveSearch(sourceData) {
   );
 
   return function searchNaively(query) {
+    const queryWithoutArticle = removeArticle(query);
     const wordPattern = new RegExp(`\\b${query.replaceAll(" ", ".* ")}`);
     const isExact = (place) => place.allNames.includes(query);
     const hasNamePrefix = (place) => place.currentNames.some((name) => name.startsWith(query));
@@ -42,6 +44,7 @@ export function createNaiveSearch(sourceData) {
       ...municipalities.filter(hasNamePrefix),
       ...entities.filter(isExact),
       ...municipalities.filter(hasWordPrefixes),
+      ...municipalities.filter((place) => place.currentNames.includes(queryWithoutArticle)),
       ...entities.filter(hasWordPrefixes),
     ]);
     return [...rankedPlaces].filter((place, rank) => rank < RESULT_LIMIT || isExact(place)).map(({ result }) => result);

@@ -2,9 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppIcon } from "../../../components/AppIcon";
 import { CardListItem } from "../../../components/CardListItem";
+import { IconTile } from "../../../components/IconTile";
 import { ListRow } from "../../../components/ListRow";
 import { SectionTitle } from "../../../components/SectionTitle";
-import { radius, spacing, useAppTheme } from "../../../components/theme";
+import { spacing } from "../../../components/theme";
+
+const ICON_TILE_SIZE = 36;
 
 const EXAMPLES = [
   { query: "Albarracín", icon: "town-hall", descriptionKey: "search.examples.municipality" },
@@ -16,7 +19,6 @@ const EXAMPLES = [
 /** Shows what can be searched for. Pressing an example enters it as the query. */
 export function SearchExamples({ onChooseQuery }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   return (
     <View>
       <SectionTitle style={styles.title}>{t("search.examples.title")}</SectionTitle>
@@ -24,11 +26,7 @@ export function SearchExamples({ onChooseQuery }) {
         <CardListItem key={query} isFirst={index === 0} isLast={index === EXAMPLES.length - 1}>
           <ListRow
             accessibilityLabel={`${t(descriptionKey)}: ${query}`}
-            leading={
-              <View style={[styles.iconTile, { backgroundColor: colors.primarySoft }]}>
-                <AppIcon name={icon} color="primary" size={20} />
-              </View>
-            }
+            leading={<IconTile icon={icon} size={ICON_TILE_SIZE} />}
             title={query}
             description={t(descriptionKey)}
             trailing={<AppIcon name="arrow-top-left" color="textMuted" size={18} />}
@@ -42,5 +40,4 @@ export function SearchExamples({ onChooseQuery }) {
 
 const styles = StyleSheet.create({
   title: { marginLeft: spacing.xs, marginTop: spacing.lg, marginBottom: spacing.md },
-  iconTile: { width: 36, height: 36, alignItems: "center", justifyContent: "center", borderRadius: radius.tile },
 });

@@ -7,6 +7,10 @@
  * the offset of its record:
  *
  *   |ACoruna|Coruna|482
+ *
+ * `regions` lists the provinces, autonomous communities and islands:
+ *
+ *   { keys: "|Girona|Gerona\n", municipalityCodes: "17001|17002" }
  */
 export const PLACE_INDEX_PART = "placeIndex";
 export const FIELD_SEPARATOR = "|";
@@ -37,19 +41,25 @@ function getPlaceKind(placeType) {
 }
 
 /**
- * Adds to recordOffsets (a Set) the places in keyTable whose line contains substring and matches
- * linePattern, in table order, until the set has maximumCount members.
+ * Returns the distinct record offsets that match `tiers` and pass `isIncluded`, by tier and then in table order. A
+ * tier stops once there are `maxCount` offsets in all. Only the lines of its `keyTable` that contain `substring` are
+ * tested against `linePattern`, so a rarer substring makes a faster scan.
  */
-export function collectRecordOffsets({ keyTable, substring, linePattern, maximumCount }, recordOffsets) {
-  let lineEnd = 0;
-  while (recordOffsets.size < maximumCount) {
-    const matchIndex = keyTable.indexOf(substring, lineEnd);
-    if (matchIndex === -1) return;
+export function collectRecordOffsets(tiers, isIncluded) {
+  const recordOffsets = new Set();
+  for (const { keyTable, substring, linePattern, maxCount } of tiers) {
+    let lineEnd = 0;
+    while (recordOffsets.size < maxCount) {
+      const matchIndex = keyTable.indexOf(substring, lineEnd);
+      if (matchIndex === -1) break;
 
-    lineEnd = keyTable.indexOf(LINE_SEPARATOR, matchIndex);
-    const line = keyTable.slice(keyTable.lastIndexOf(LINE_SEPARATOR, matchIndex) + 1, lineEnd);
-    if (linePattern.test(line)) {
-      recordOffsets.add(Number(line.slice(line.lastIndexOf(FIELD_SEPARATOR) + 1)));
+      lineEnd = keyTable.indexOf(LINE_SEPARATOR, matchIndex);
+      const line = keyTable.slice(keyTable.lastIndexOf(LINE_SEPARATOR, matchIndex) + 1, lineEnd);
+      if (!linePattern.test(line)) continue;
+
+      const recordOffset = Number(line.slice(line.lastIndexOf(FIELD_SEPARATOR) + 1));
+      if (isIncluded(recordOffset)) recordOffsets.add(recordOffset);
     }
   }
+  return [...recordOffsets];
 }

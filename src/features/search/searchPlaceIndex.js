@@ -1,4 +1,5 @@
-import { parseQuery } from "./parseQuery";
+import { removeArticle } from "../../geo/names/articles";
+import { listLocationSplits, parseQuery } from "./parseQuery";
 import {
   collectRecordOffsets,
   decodePlace,
@@ -7,56 +8,90 @@ import {
   PLACE_INDEX_PART,
 } from "./placeIndexFormat";
 
-/** Exact matches can exceed this limit, because no longer query would reach the ones left out. */
+/** Exact matches can exceed this limit, because no longer name would reach the ones left out. */
 export const RESULT_LIMIT = 50;
 
 /**
  * Returns the ranked places, `[{ label, kind, placeType, municipalityCode }]`, with a name in which every word of
- * query starts a word, in the same order.
+ * query starts a word, in the same order. If there is none, the last words of query are read as a location.
  */
 export function searchPlaceIndex(dataset, query) {
-  for (const words of parseQuery(query)) {
-    const places = findPlaces(dataset.loadPart(PLACE_INDEX_PART), words);
+  const placeIndex = dataset.loadPart(PLACE_INDEX_PART);
+  const places = findPlaces(placeIndex, query, () => true);
+  return places.length > 0 ? places : findPlacesInLocation(placeIndex, query);
+}
+
+/** Finds a name in a region ("Mieres, Asturias") or in a municipality ("Bulnes, Cabrales"). */
+function findPlacesInLocation(placeIndex, query) {
+  for (const { name, location } of listLocationSplits(query)) {
+    const [locationWords] = parseQuery(location);
+    const regionMemberCodes = findRegionMemberCodes(placeIndex, locationWords);
+    const parentCodes = findMunicipalityCodes(placeIndex, locationWords);
+    if (regionMemberCodes.size === 0 && parentCodes.size === 0) continue;
+
+    const places = findPlaces(placeIndex, name, (recordOffset) => {
+      const { kind, municipalityCode } = decodePlace(placeIndex.records, recordOffset);
+      return regionMemberCodes.has(municipalityCode) || (kind !== "municipality" && parentCodes.has(municipalityCode));
+    });
     if (places.length > 0) return places;
   }
   return [];
 }
 
-function findPlaces(placeIndex, words) {
-  const recordOffsets = new Set();
-  for (const tier of buildRankingTiers(placeIndex, words)) {
-    collectRecordOffsets(tier, recordOffsets);
-  }
-  return Array.from(recordOffsets, (recordOffset) => decodePlace(placeIndex.records, recordOffset));
+function findRegionMemberCodes({ regions }, words) {
+  const { linePattern } = buildNamePrefixMatch(words);
+  const matchingRegions = regions.filter(({ keys }) => linePattern.test(keys));
+  return new Set(matchingRegions.flatMap(({ municipalityCodes }) => municipalityCodes.split(FIELD_SEPARATOR)));
 }
 
-function buildRankingTiers(placeIndex, words) {
-  const queryKey = encodeSearchKey(words);
-  const wordKeys = words.map((word) => encodeSearchKey([word]));
+function findMunicipalityCodes({ records, municipalityKeys }, words) {
+  const tier = { keyTable: municipalityKeys, ...buildNamePrefixMatch(words), maxCount: Infinity };
+  const recordOffsets = collectRecordOffsets([tier], () => true);
+  return new Set(recordOffsets.map((recordOffset) => decodePlace(records, recordOffset).municipalityCode));
+}
 
-  // Only the lines that contain `substring` are tested against `linePattern`, so the rarer it is, the faster the scan.
-  const exactMatch = {
-    substring: queryKey + FIELD_SEPARATOR,
-    linePattern: new RegExp(`[${FIELD_SEPARATOR}]${queryKey}[${FIELD_SEPARATOR}]`),
-    maximumCount: Infinity,
+function findPlaces(placeIndex, name, isIncluded) {
+  for (const words of parseQuery(name)) {
+    const recordOffsets = collectRecordOffsets(buildRankingTiers(placeIndex, words), isIncluded);
+    if (recordOffsets.length > 0) return recordOffsets.map((offset) => decodePlace(placeIndex.records, offset));
+  }
+  return [];
+}
+
+function buildRankingTiers({ postcodeKeys, municipalityKeys, currentNameKeys, entityKeys }, words) {
+  const exactMatch = buildExactMatch(words);
+  const namePrefixMatch = buildNamePrefixMatch(words);
+  const wordPrefixMatch = buildWordPrefixMatch(words);
+  const wordsWithoutArticle = removeArticle(words.join(" ")).split(" ");
+  return [
+    { keyTable: postcodeKeys, ...namePrefixMatch, maxCount: RESULT_LIMIT },
+    { keyTable: municipalityKeys, ...exactMatch, maxCount: Infinity },
+    { keyTable: currentNameKeys, ...namePrefixMatch, maxCount: RESULT_LIMIT },
+    { keyTable: entityKeys, ...exactMatch, maxCount: Infinity },
+    { keyTable: municipalityKeys, ...wordPrefixMatch, maxCount: RESULT_LIMIT },
+    // The query may add an article that the name lacks: "El Ferrol".
+    { keyTable: currentNameKeys, ...buildExactMatch(wordsWithoutArticle), maxCount: RESULT_LIMIT },
+    { keyTable: entityKeys, ...wordPrefixMatch, maxCount: RESULT_LIMIT },
+  ];
+}
+
+function buildExactMatch(words) {
+  const key = encodeSearchKey(words);
+  return {
+    substring: key + FIELD_SEPARATOR,
+    linePattern: new RegExp(`[${FIELD_SEPARATOR}]${key}[${FIELD_SEPARATOR}]`),
   };
-  const namePrefixMatch = {
-    substring: queryKey,
-    linePattern: new RegExp(`[${FIELD_SEPARATOR}]${queryKey}`),
-    maximumCount: RESULT_LIMIT,
-  };
-  const wordPrefixMatch = {
+}
+
+function buildNamePrefixMatch(words) {
+  const key = encodeSearchKey(words);
+  return { substring: key, linePattern: new RegExp(`[${FIELD_SEPARATOR}]${key}`) };
+}
+
+function buildWordPrefixMatch(words) {
+  const wordKeys = words.map((word) => encodeSearchKey([word]));
+  return {
     substring: wordKeys.reduce((longest, wordKey) => (wordKey.length >= longest.length ? wordKey : longest)),
     linePattern: new RegExp(wordKeys.join(`[^${FIELD_SEPARATOR}]*`)),
-    maximumCount: RESULT_LIMIT,
   };
-
-  return [
-    { keyTable: placeIndex.postcodeKeys, ...namePrefixMatch },
-    { keyTable: placeIndex.municipalityKeys, ...exactMatch },
-    { keyTable: placeIndex.currentNameKeys, ...namePrefixMatch },
-    { keyTable: placeIndex.entityKeys, ...exactMatch },
-    { keyTable: placeIndex.municipalityKeys, ...wordPrefixMatch },
-    { keyTable: placeIndex.entityKeys, ...wordPrefixMatch },
-  ];
 }

@@ -2,6 +2,11 @@ import { buildSearchParts } from "../../../scripts/dataset/buildSearchParts";
 import { RESULT_LIMIT, searchPlaceIndex } from "./searchPlaceIndex";
 
 const PARENT_MUNICIPALITY = { code: "33008", name: "Cabrales" };
+const PROVINCES = [
+  { code: "07", name: "Illes Balears", alternativeNames: [], communityCode: "04" },
+  { code: "17", name: "Girona", alternativeNames: ["Gerona"], communityCode: "09" },
+  { code: "33", name: "Asturias", alternativeNames: [], communityCode: "03" },
+];
 
 /** Returns a dataset whose place index has only the given places and PARENT_MUNICIPALITY. */
 function buildDataset({ municipalities = [], entities = [], postcodes = [] }) {
@@ -14,6 +19,8 @@ function buildDataset({ municipalities = [], entities = [], postcodes = [] }) {
     })),
     entities: entities.map((entity) => ({ municipalityCode: PARENT_MUNICIPALITY.code, population: 0, ...entity })),
     postcodes,
+    provinces: PROVINCES,
+    communities: [{ code: "09", name: "Cataluña" }],
   };
   const parts = buildSearchParts(sourceData, {
     getMunicipality: (code) => sourceData.municipalities.find((municipality) => municipality.code === code),
@@ -40,7 +47,16 @@ describe("matching", () => {
     ["Riba-roja d'Ebre", "ribaroja d'ebre"],
     ["Riba-roja d'Ebre", "riba-roja debre"],
     ["Vil.lanueva", "villanueva"],
+    ["Les Avellanes", "avel·lanes"],
+    ["les Vil·les", "villes"],
     ["A Coruña", "Coruña, A"],
+    ["Las Rozas de Madrid", "rozas las"],
+    ["Ferrol", "el ferrol"],
+    ["San Roque", "  san   roque "],
+    ["El Puerto de Santa María", "Pto. de Sta. Mª"],
+    ["Santo Domingo de Silos", "sto domingo"],
+    ["Sant Cugat del Vallès", "St.Cugat"],
+    ["Villanueva de la Serena", "vva serena"],
     ["Covas (San Xoán)", "Covas (Sa"],
     ["Santiago de Compostela", "sant comp"],
     ["Quilòmetre 3", "quil 3"],
@@ -64,6 +80,42 @@ describe("matching", () => {
 
   test.each(["", "   ", "|", ".*", "(", "#0", "0", "\n", "東京", "😀"])("the query %j finds nothing", (query) => {
     expect(searchPlaceIndex(buildDataset({}), query)).toEqual([]);
+  });
+});
+
+describe("a name followed by its location", () => {
+  const dataset = buildDataset({
+    municipalities: [
+      { code: "33037", name: "Mieres" },
+      { code: "17105", name: "Mieres" },
+      { code: "17062", name: "L'Escala" },
+      { code: "07061", name: "Sóller", islandName: "Mallorca" },
+    ],
+    entities: [{ name: "Sotres" }, { name: "Sotres", municipalityCode: "33037" }],
+    postcodes: [{ postcode: "33554", municipalityCode: "33008", count: 1 }],
+  });
+
+  test.each([
+    ["mieres asturias", ["33037"]],
+    ["Mieres (Gir", ["17105"]],
+    ["mieres, gerona", ["17105"]],
+    ["mieres cataluña", ["17105"]],
+    ["Escala, L' (Girona)", ["17062"]],
+    ["soller mallorca", ["07061"]],
+    ["sotres cabrales", ["33008"]],
+    ["33554 cabrales", ["33008"]],
+    ["mieres mallorca", []],
+  ])("%s leads to %j", (query, expectedCodes) => {
+    expect(searchPlaceIndex(dataset, query).map((place) => place.municipalityCode)).toEqual(expectedCodes);
+  });
+
+  test("finds a place that the result limit cuts from the name alone", () => {
+    const crowdedDataset = buildDataset({
+      municipalities: Array(RESULT_LIMIT).fill({ name: "Villanueva del Pardillo" }),
+      entities: [{ name: "Villanueva de Pría" }],
+    });
+
+    expect(searchLabels(crowdedDataset, "villanueva asturias")).toEqual(["Villanueva de Pría"]);
   });
 });
 
@@ -160,6 +212,12 @@ describe("postal codes", () => {
       { label: "28189", kind: "postcode", placeType: "postcode", municipalityCode: "28153" },
       { label: "28189", kind: "postcode", placeType: "postcode", municipalityCode: "28016" },
     ]);
+  });
+
+  test.each(["08 001", "08.001", "C.P. 08001", "8001"])("08001 is found by %s", (query) => {
+    const postcodes = [{ postcode: "08001", municipalityCode: "08019", count: 1 }];
+
+    expect(searchLabels(buildDataset({ postcodes }), query)).toEqual(["08001"]);
   });
 
   test("the first digits list the codes in ascending order", () => {

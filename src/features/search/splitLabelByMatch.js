@@ -1,17 +1,14 @@
 import { foldCaseAndAccents } from "../../geo/normalizeName";
-import { parseQuery, PUNCTUATION } from "./parseQuery";
+import { listLocationSplits, parseQuery, PUNCTUATION } from "./parseQuery";
 
 /**
  * Splits label into `[{ text, isMatch }]` segments, where the matches are the word prefixes that query names.
  * label must be in Unicode form NFC, so that folding keeps its character indices.
  */
 export function splitLabelByMatch(label, query) {
-  const foldedLabel = foldCaseAndAccents(label);
-  const rangeLists = parseQuery(query).map((words) => findMatchRanges(foldedLabel, words));
-
   const segments = [];
   let segmentStart = 0;
-  for (const { start, end } of rangeLists.find(Boolean) ?? []) {
+  for (const { start, end } of findQueryRanges(foldCaseAndAccents(label), query)) {
     segments.push({ text: label.slice(segmentStart, start), isMatch: false });
     segments.push({ text: label.slice(start, end), isMatch: true });
     segmentStart = end;
@@ -20,8 +17,20 @@ export function splitLabelByMatch(label, query) {
   return segments.filter((segment) => segment.text !== "");
 }
 
+/** Returns the ranges for the first reading of query that matches foldedLabel. */
+function findQueryRanges(foldedLabel, query) {
+  const names = [query, ...listLocationSplits(query).map(({ name }) => name)];
+  for (const name of names) {
+    for (const words of parseQuery(name)) {
+      const ranges = findWordRanges(foldedLabel, words);
+      if (ranges) return ranges;
+    }
+  }
+  return [];
+}
+
 /** Returns the character range of each word in foldedLabel, or null unless all of them occur in order. */
-function findMatchRanges(foldedLabel, words) {
+function findWordRanges(foldedLabel, words) {
   const ranges = [];
   let searchStart = 0;
   for (const word of words) {

@@ -15,6 +15,8 @@ test.each([
   ["punctuation that the query leaves out", "Vila-real", "vilar", "[Vila-r]eal"],
   ["a word into which the query puts a hyphen", "Montblanc", "mont-bl", "[Montbl]anc"],
   ["the first digits of a postal code", "28013", "280", "[280]13"],
+  ["an abbreviated word", "Santa Pola", "sta p", "[Santa] [P]ola"],
+  ["a name that the query follows with its province", "Mieres", "mieres asturias", "[Mieres]"],
   ["nothing in a label that only its alternative name matched", "Girona", "gerona", "Girona"],
 ])("splitLabelByMatch marks %s", (_description, label, query, expected) => {
   expect(bracketMatches(label, query)).toBe(expected);
