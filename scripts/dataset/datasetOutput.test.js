@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
 import { createTemporaryDirectory } from "../../test/helpers/createTemporaryDirectory";
@@ -34,6 +35,15 @@ function failSecondCall(methodName) {
     });
 }
 
+/** Writes to outputDirectory from a process that receives SIGKILL while it stages its second part. */
+function runKilledBuild() {
+  const script = `
+    const { writeDatasetOutput } = require("jiti").createJiti(${JSON.stringify(__filename)})("./datasetOutput");
+    const arcs = { toJSON: () => process.kill(process.pid, "SIGKILL") };
+    writeDatasetOutput(${JSON.stringify(outputDirectory)}, { parts: { catalog: [3], arcs } });`;
+  expect(spawnSync(process.execPath, ["--eval", script], { cwd: __dirname }).signal).toBe("SIGKILL");
+}
+
 test("the index module loads the parts of the latest build", () => {
   writeDatasetOutput(outputDirectory, SECOND_OUTPUT);
 
@@ -63,6 +73,23 @@ test("an interrupted first build leaves no directory", () => {
   expect(() => writeDatasetOutput(path.join(projectDirectory, "generated"), FIRST_OUTPUT)).toThrow("interrupted");
 
   expect(fs.readdirSync(projectDirectory)).toEqual([]);
+});
+
+test("a build deletes the staging directory of a killed build", () => {
+  runKilledBuild();
+
+  writeDatasetOutput(outputDirectory, SECOND_OUTPUT);
+
+  expect(fs.readdirSync(path.dirname(outputDirectory))).toEqual(["generated"]);
+});
+
+test("a build keeps the staging directory of a running build", () => {
+  const stagingDirectory = `${outputDirectory}-staging-${process.ppid}`;
+  fs.mkdirSync(stagingDirectory);
+
+  writeDatasetOutput(outputDirectory, SECOND_OUTPUT);
+
+  expect(fs.existsSync(stagingDirectory)).toBe(true);
 });
 
 test("a build deletes expired parts", () => {
