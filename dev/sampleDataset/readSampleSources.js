@@ -1,6 +1,7 @@
 import { isTerritoryCode, OTHER_TERRITORIES } from "../../scripts/dataset/territories";
 import { calculateDistance } from "../../src/geo/distance";
 import { removeArticle } from "../../src/geo/names/articles";
+import { estimatePopulations } from "./estimatePopulations";
 import { readAtlasRegions, readAtlasUnits } from "./readAtlasUnits";
 import { ISLANDS, MUNICIPALITY_FACTS } from "./samplePlaces";
 
@@ -41,7 +42,7 @@ export function readSampleSources() {
   const { arcs, units } = readAtlasUnits();
   const provinceLayer = readAtlasRegions("provinces");
   const communityLayer = readAtlasRegions("autonomous_regions");
-  const municipalities = units.map((unit) => buildMunicipality(unit, provinceLayer));
+  const municipalities = estimatePopulations(units.map((unit) => buildMunicipality(unit, provinceLayer)));
   const factEntries = Object.entries(MUNICIPALITY_FACTS);
 
   const provinces = provinceLayer.regions

@@ -30,6 +30,20 @@ describe("the sample dataset", () => {
     expect(dataset.getProvince("28")).toMatchObject({ municipalityCount: 181, communityCode: "13" });
   });
 
+  test("gives the city of Madrid about 7% of the population", () => {
+    const totalPopulation = dataset.getMunicipalities().reduce((sum, { population }) => sum + (population ?? 0), 0);
+
+    expect(dataset.getMunicipality("28079").population / totalPopulation).toBeCloseTo(0.07);
+  });
+
+  test("has a population for every unit except the territories", () => {
+    const mismatches = dataset
+      .getMunicipalities()
+      .filter((unit) => (unit.isTerritory ? unit.population !== null : !(unit.population > 0)));
+
+    expect(mismatches.length).toBe(0);
+  });
+
   test("has seven other territories", () => {
     expect(dataset.getProvince("54").municipalityCount).toBe(7);
   });
