@@ -1,10 +1,8 @@
-import { useImperativeHandle, useRef, useState } from "react";
+import { useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Circle, Marker, Polygon } from "react-native-maps";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { convertCameraToRegion, convertRegionToCamera } from "../geo/regions";
-
-const MOVE_DURATION_MS = 400;
+import { useMapKitCamera } from "./useMapKitCamera";
 
 /**
  * Apple Maps as the overlay's base map. Cameras describe the whole view of `size`. `insets` are the edges that
@@ -23,31 +21,16 @@ export function AppleBaseMap({
 }) {
   const safeAreaInsets = useSafeAreaInsets();
   const mapRef = useRef(null);
-  const isReadyRef = useRef(false);
-  const pendingCameraRef = useRef(null);
-  const [initialRegion] = useState(() => getMapKitRegion(initialCamera, size, insets));
+  const { initialRegion, moveCamera, reportCamera, handleMapReady } = useMapKitCamera(mapRef, {
+    initialCamera,
+    size,
+    insets,
+    onCameraChange,
+  });
 
-  function moveCamera(camera, { isAnimated }) {
-    if (isReadyRef.current) {
-      mapRef.current.animateToRegion(getMapKitRegion(camera, size, insets), isAnimated ? MOVE_DURATION_MS : 0);
-    } else {
-      // The native view applies initialRegion when it starts to render, which would undo an earlier move.
-      pendingCameraRef.current = camera;
-    }
-  }
-
-  function handleMapReady() {
-    isReadyRef.current = true;
-    if (pendingCameraRef.current) moveCamera(pendingCameraRef.current, { isAnimated: false });
-  }
-
-  function handleRegionChangeComplete(region) {
-    // The native view reports a span that is NaN as 0.
-    if (region.longitudeDelta > 0) onCameraChange(getViewCamera(region, size, insets));
-  }
-
-  function handlePress(event) {
-    onPress(event.nativeEvent.coordinate);
+  function handlePress({ nativeEvent }) {
+    // The press event of each polygon or marker under the finger also bubbles up to the map, with its own action.
+    if (nativeEvent.action === "press") onPress(nativeEvent.coordinate);
   }
 
   useImperativeHandle(ref, () => ({ moveCamera }));
@@ -55,7 +38,8 @@ export function AppleBaseMap({
   return (
     <MapView
       ref={mapRef}
-      style={StyleSheet.absoluteFill}
+      // With an explicit size, the native view resizes in the same commit as `size` and `insets`.
+      style={[styles.map, size]}
       initialRegion={initialRegion}
       mapPadding={getMapPadding(insets, safeAreaInsets)}
       mapType="mutedStandard"
@@ -64,10 +48,10 @@ export function AppleBaseMap({
       pitchEnabled={false}
       showsPointsOfInterests={false}
       onMapReady={handleMapReady}
-      onRegionChangeComplete={handleRegionChangeComplete}
+      onRegionChangeComplete={reportCamera}
       onPress={handlePress}
       // A marker has its own tap recognizer, which takes the tap from the map.
-      onMarkerPress={handlePress}
+      onMarkerPress={(event) => onPress(event.nativeEvent.coordinate)}
       onLongPress={(event) => onLongPress(event.nativeEvent.coordinate)}
     >
       {children}
@@ -105,23 +89,6 @@ function getMapPadding(insets, safeAreaInsets) {
   );
 }
 
-/** A MapKit region covers only the area inside the layout margins. The offsets go from the view's centre to its centre. */
-function getMarginArea(size, { top, right, bottom, left }) {
-  return {
-    width: size.width - left - right,
-    height: size.height - top - bottom,
-    offsetX: (left - right) / 2,
-    offsetY: (top - bottom) / 2,
-  };
-}
-
-function getMapKitRegion({ x, y, scale }, size, insets) {
-  const area = getMarginArea(size, insets);
-  return convertCameraToRegion({ x: x + area.offsetX / scale, y: y + area.offsetY / scale, scale }, area);
-}
-
-function getViewCamera(mapKitRegion, size, insets) {
-  const area = getMarginArea(size, insets);
-  const { x, y, scale } = convertRegionToCamera(mapKitRegion, area);
-  return { x: x - area.offsetX / scale, y: y - area.offsetY / scale, scale };
-}
+const styles = StyleSheet.create({
+  map: { position: "absolute" },
+});

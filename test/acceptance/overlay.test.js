@@ -1,9 +1,10 @@
 import { screen, within } from "@testing-library/react-native";
-import { processColor } from "react-native";
+import { processColor, StyleSheet } from "react-native";
 import { buildVisit } from "../../dev/sampleVisits";
 import { calculateBbox } from "../../src/geo/bbox";
 import { getMapScale, getScreenPoint, panMap, pressMap, waitForCamera } from "../helpers/mapGestures";
 import { renderApp } from "../helpers/renderApp";
+import { resizeWindow } from "../helpers/resizeWindow";
 import { showPlaceOnMap } from "../helpers/searchActions";
 import { testDataset } from "../helpers/testDataset";
 
@@ -55,6 +56,17 @@ test("the overlay mode persists across a relaunch", async () => {
   await renderApp({ services });
 
   expect(screen.getByTestId("base-map")).toBeOnTheScreen();
+});
+
+test("the base map's legal link stays above an open card", async () => {
+  const cardHeight = 204;
+
+  await renderApp({
+    storedState: { settings: OVERLAY_SETTINGS },
+    routes: [{ name: "Map", params: { focusCode: MADRID.code } }],
+  });
+
+  expect(StyleSheet.flatten(screen.getByText("Legal").props.style).bottom).toBeGreaterThanOrEqual(cardHeight);
 });
 
 describe("pressing", () => {
@@ -137,6 +149,15 @@ describe("the camera", () => {
     await waitForCamera();
 
     expect(measurePolygon("overlay-selection").y).toBeLessThan(620);
+  });
+
+  test("fits the whole country again after a rotation", async () => {
+    await renderApp({ storedState, window: { width: 820, height: 1180 } });
+    await waitForCamera();
+
+    await resizeWindow({ width: 1180, height: 820 });
+
+    expect(screen.queryByRole("button", { name: "Show all of Spain" })).not.toBeOnTheScreen();
   });
 
   test("Show all of Spain brings the Canaries into view", async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
 import { getViewport } from "../../../src/features/map/overlay/buildShapes";
@@ -8,12 +8,13 @@ import { getLayerTransform } from "../../../src/features/map/own/cameraMath";
 import { DrawnViewContext, FakePolygon } from "./FakeMapShapes";
 import { useFakeMapGestures } from "./useFakeMapGestures";
 
-const LIGHT_PALETTE = { sea: "#c9e1f0", land: "#f3f1ea", blank: "#f6f4ee", grid: "#e2dfd5" };
-const DARK_PALETTE = { sea: "#16233d", land: "#2b3038", blank: "#24272c", grid: "#34383f" };
+const LIGHT_PALETTE = { sea: "#c9e1f0", land: "#f3f1ea", blank: "#f6f4ee", grid: "#e2dfd5", text: "#4b5563" };
+const DARK_PALETTE = { sea: "#16233d", land: "#2b3038", blank: "#24272c", grid: "#34383f", text: "#c4c9d1" };
 const GRID_CELL_SIZE = 32;
 
 /** Draws its children over a plain base. During a gesture it transforms the last drawing. */
-export function FakeBaseMap({ ref, dataset, hasTiles, size, isDark, onCameraChange, children, ...gestureProps }) {
+export function FakeBaseMap({ ref, dataset, hasTiles, ...props }) {
+  const { size, insets, isDark, onCameraChange, children, ...gestureProps } = props;
   const { gesture, camera, settledCamera, moveCamera, handleWheel } = useFakeMapGestures({ size, ...gestureProps });
   const drawnView = useMemo(() => ({ camera: settledCamera, size }), [settledCamera, size]);
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
@@ -51,6 +52,13 @@ export function FakeBaseMap({ ref, dataset, hasTiles, size, isDark, onCameraChan
             </DrawnViewContext>
           </Svg>
         </View>
+        {/* Marks where MapKit draws its logo and legal link. */}
+        <Text
+          allowFontScaling={false}
+          style={[styles.legalLink, { left: insets.left, bottom: insets.bottom, color: palette.text }]}
+        >
+          Legal
+        </Text>
       </View>
     </GestureDetector>
   );
@@ -72,5 +80,13 @@ function buildGridPath({ width, height }) {
 const styles = StyleSheet.create({
   map: { overflow: "hidden" },
   drawing: { pointerEvents: "none" },
+  legalLink: {
+    position: "absolute",
+    marginLeft: 16,
+    marginBottom: 6,
+    fontSize: 10,
+    textDecorationLine: "underline",
+    pointerEvents: "none",
+  },
   svg: { overflow: "visible" },
 });

@@ -27,7 +27,7 @@ export function OverlayMap({ ref, ...props }) {
   const homeCamera = getOverlayHomeCamera(size, homeInsets);
   const [initialCamera] = useState(initialRegion ? convertRegionToCamera(initialRegion, size) : homeCamera);
   const [camera, setCamera] = useState(initialCamera);
-  const isZoomed = !isNearHomeCamera(camera, homeCamera);
+  const [isZoomed, setIsZoomed] = useState(Boolean(initialRegion));
   const selectedMunicipality = selectedCode ? dataset.getMunicipality(selectedCode) : null;
   const isSelectionVisited = visitedCodesByProvince[selectedMunicipality?.provinceCode]?.includes(selectedCode);
 
@@ -41,6 +41,11 @@ export function OverlayMap({ ref, ...props }) {
     baseMapRef.current.moveCamera(targetCamera, { isAnimated: !isMotionReduced });
   }
 
+  function handleCameraChange(nextCamera) {
+    setCamera(nextCamera);
+    setIsZoomed(!isNearHomeCamera(nextCamera, homeCamera));
+  }
+
   function findCode(coordinate) {
     return findPressedCode(dataset, { coordinate, pointsPerDegree: camera.scale, selectedCode });
   }
@@ -49,6 +54,11 @@ export function OverlayMap({ ref, ...props }) {
     const code = findCode(coordinate);
     if (code) onLongPressMunicipality(code);
   }
+
+  const refitCountry = useEffectEvent(() => {
+    if (!isZoomed) baseMapRef.current.moveCamera(homeCamera, { isAnimated: false });
+  });
+  useEffect(() => refitCountry(), [size]);
 
   const revealSelection = useEffectEvent(() => {
     if (!isZoomed || !selectedMunicipality) return;
@@ -72,9 +82,9 @@ export function OverlayMap({ ref, ...props }) {
       ref={baseMapRef}
       initialCamera={initialCamera}
       size={size}
-      insets={homeInsets}
+      insets={contentInsets}
       isDark={dark}
-      onCameraChange={setCamera}
+      onCameraChange={handleCameraChange}
       onPress={(coordinate) => onPressMunicipality(findCode(coordinate))}
       onLongPress={handleLongPress}
     >
