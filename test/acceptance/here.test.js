@@ -49,6 +49,25 @@ describe("with a precise position", () => {
     expect(getHeading("You are in Torrelaguna")).toBeOnTheScreen();
   });
 
+  test("locates again when the app returns from the background", async () => {
+    const { services } = await openHerePanel();
+    services.location.setOptions({ position: testDataset.getMunicipality("45168").labelPoint });
+
+    await emitAppStates(services, ["inactive", "background", "active"]);
+
+    expect(getHeading("You are in Toledo")).toBeOnTheScreen();
+  });
+
+  test("does not locate while another screen covers the map", async () => {
+    const { services, user } = await openHerePanel();
+    await user.press(within(screen.getByTestId("here-nearby")).getAllByRole("button")[0]);
+    const requestPermission = jest.spyOn(services.location, "requestPermission");
+
+    await emitAppStates(services, ["inactive", "background", "active"]);
+
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
+
   test("draws the position on the map", async () => {
     await openHerePanel();
     await waitForCamera();

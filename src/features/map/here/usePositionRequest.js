@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 import { useServices } from "../../../context/ServicesContext";
 import { useAppStateChange } from "../../../context/useAppStateChange";
@@ -5,19 +6,19 @@ import { requestPosition } from "./requestPosition";
 
 const LOCATING = { status: "locating" };
 
-function dependsOnSettings({ status, isPrecise }) {
-  return status === "denied" || status === "servicesOff" || isPrecise === false;
-}
-
-/** Requests the position on mount. Returns the result of requestPosition, or the status "locating", and retry(). */
+/**
+ * Requests the position on mount and after each return from the background, once the screen is in view. Returns the
+ * result of requestPosition, or the status "locating", and retry().
+ */
 export function usePositionRequest() {
   const { location } = useServices();
+  const isFocused = useIsFocused();
   const [result, setResult] = useState(LOCATING);
   const wasInBackground = useRef(false);
   const retry = () => setResult(LOCATING);
 
   useEffect(() => {
-    if (result !== LOCATING) return undefined;
+    if (result !== LOCATING || !isFocused) return undefined;
     let isCurrent = true;
     requestPosition(location).then((nextResult) => {
       if (isCurrent) setResult(nextResult);
@@ -25,12 +26,12 @@ export function usePositionRequest() {
     return () => {
       isCurrent = false;
     };
-  }, [location, result]);
+  }, [isFocused, location, result]);
 
-  // A visit to Settings puts the app in the background; the permission prompt only makes it inactive.
+  // In the background the user may move or change a setting. The permission prompt only makes the app inactive.
   useAppStateChange((appState) => {
     if (appState === "inactive") return;
-    if (appState === "active" && wasInBackground.current && dependsOnSettings(result)) retry();
+    if (appState === "active" && wasInBackground.current) retry();
     wasInBackground.current = appState === "background";
   });
 
