@@ -1,4 +1,5 @@
 import { act, screen, within } from "@testing-library/react-native";
+import Svg from "react-native-svg";
 import { buildAllVisits, buildVisit } from "../../dev/sampleVisits";
 import { POSITION_TIMEOUT_MS } from "../../src/features/map/here/requestPosition";
 import { longPressMunicipality, waitForCamera } from "../helpers/mapGestures";
@@ -23,9 +24,9 @@ function getNearbyLabels() {
 }
 
 /** Launches the app with the location stand-in's options and presses "I am here". */
-async function openHerePanel({ visits = [], ...locationOptions } = {}) {
+async function openHerePanel({ visits = [], window, ...locationOptions } = {}) {
   const location = { position: TORRELAGUNA, latencyMs: 0, ...locationOptions };
-  const app = await renderApp({ storedState: { visits }, standIns: { location } });
+  const app = await renderApp({ storedState: { visits }, standIns: { location }, window });
   await app.user.press(screen.getByRole("button", { name: "I am here" }));
   await waitForCamera();
   return app;
@@ -47,6 +48,15 @@ describe("with a precise position", () => {
     await openHerePanel();
 
     expect(getHeading("You are in Torrelaguna")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [1, 1],
+    [2, 0],
+  ])("at a font scale of %d the name shares its row with %d silhouettes", async (fontScale, expectedCount) => {
+    await openHerePanel({ window: { fontScale } });
+
+    expect(within(screen.getByTestId("here-header")).UNSAFE_queryAllByType(Svg)).toHaveLength(expectedCount);
   });
 
   test("locates again when the app returns from the background", async () => {

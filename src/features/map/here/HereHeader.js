@@ -2,14 +2,16 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../../components/AppText";
 import { spacing } from "../../../../components/theme";
 import { useAnnouncement } from "../../../../components/useAnnouncement";
+import { useIsTextLarge } from "./useIsTextLarge";
 
 /** The first row of every "I am here" state. VoiceOver announces title, because it changes without a press. */
 export function HereHeader({ artwork, title, children }) {
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(title);
 
   return (
-    <View style={styles.header}>
-      {artwork}
+    <View testID="here-header" style={styles.header}>
+      {!isTextLarge && artwork}
       <View style={styles.texts}>
         <AppText role="heading" variant="title" style={styles.title}>
           {title}

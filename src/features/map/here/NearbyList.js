@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../../components/AppText";
 import { Card } from "../../../../components/Card";
 import { SectionTitle } from "../../../../components/SectionTitle";
@@ -11,17 +11,15 @@ import { findNearestMunicipalities } from "../../../geo/findNearestMunicipalitie
 import { useFormatters } from "../../../i18n/useFormatters";
 import { selectVisitedCodes } from "../../../redux/progressSelectors";
 import { MunicipalityRow } from "./MunicipalityRow";
+import { useIsTextLarge } from "./useIsTextLarge";
 
 const ROW_COUNT = 5;
-
-// Above this font scale the distance goes under the name, which would otherwise break inside a word.
-const MAX_INLINE_FONT_SCALE = 1.2;
 
 /** The unvisited municipalities nearest to position, with the distance to each one's border. */
 export function NearbyList({ position, excludedCodes, onOpenDetail }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsTextLarge();
   const dataset = useDataset();
   const visitedCodes = useDatasetSelector(selectVisitedCodes);
   const matches = useMemo(
