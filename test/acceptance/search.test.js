@@ -1,4 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { buildVisit } from "../../dev/sampleVisits";
 import { getScreenPoint } from "../helpers/mapGestures";
 import { renderApp } from "../helpers/renderApp";
@@ -81,6 +82,15 @@ test("a query without a match shows the empty state", async () => {
   await enterQuery(user, "zzzz");
 
   expect(screen.getByRole("heading", { name: "No places found" })).toBeOnTheScreen();
+});
+
+test("VoiceOver announces the empty state", async () => {
+  const { user } = await renderApp();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await enterQuery(user, "zzzz");
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([["No places found"]]);
 });
 
 test.each(["Albarracín", "Bulnes", "28189", "Gerona"])("the example %s has results", async (query) => {

@@ -1,15 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
 import { useDeferredValue, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 import { CardListItem } from "../../../components/CardListItem";
-import { MessageState } from "../../../components/MessageState";
 import { spacing } from "../../../components/theme";
 import { useContentStyle } from "../../../components/useContentStyle";
 import { useDataset } from "../../context/ServicesContext";
 import { useDatasetSelector } from "../../context/useDatasetSelector";
 import { addRecentPlace, clearRecentPlaces, selectRecentPlaces } from "../../redux/recentSearchesSlice";
+import { NoResultsMessage } from "./NoResultsMessage";
 import { PlaceRow } from "./PlaceRow";
 import { RecentPlacesHeader, ResultsHeader } from "./PlaceListHeaders";
 import { SearchExamples } from "./SearchExamples";
@@ -20,7 +19,6 @@ import { searchPlaceIndex } from "./searchPlaceIndex";
 const FIXED_SCROLL_POSITION = { disabled: true };
 
 export function SearchScreen({ navigation }) {
-  const { t } = useTranslation();
   const dataset = useDataset();
   const dispatch = useDispatch();
   const contentStyle = useContentStyle();
@@ -74,15 +72,7 @@ export function SearchScreen({ navigation }) {
           </CardListItem>
         )}
         ListHeaderComponent={renderHeader()}
-        ListEmptyComponent={
-          hasQuery ? (
-            <MessageState
-              icon="map-search-outline"
-              title={t("search.empty.title")}
-              message={t("search.empty.message")}
-            />
-          ) : null
-        }
+        ListEmptyComponent={hasQuery ? <NoResultsMessage /> : null}
         ListFooterComponent={hasQuery ? null : <SearchExamples onChooseQuery={changeQuery} />}
         ListFooterComponentStyle={places.length > 0 && styles.footerAfterRows}
         contentContainerStyle={contentStyle}
