@@ -47,6 +47,11 @@ export function isHiddenByInset(coordinate) {
   return getInsetOffset(coordinate) === NO_OFFSET && isPointInRect(projectCoordinate(coordinate), INSET_RECT);
 }
 
+/** Returns whether a world point is in the empty sea from which the inset moved the Canaries. */
+export function isVacatedByInset(point) {
+  return !isPointInRect(point, INSET_RECT) && getInsetOffset(unprojectPoint(point)) === CANARIES_OFFSET;
+}
+
 /** Returns the world rectangle of a box that lies wholly inside or wholly outside the Canaries. */
 export function projectBox([west, south, east, north]) {
   const northWest = projectCoordinate({ latitude: north, longitude: west });

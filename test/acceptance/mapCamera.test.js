@@ -1,16 +1,19 @@
-import { act, screen, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { MAX_SCALE } from "../../src/features/map/own/cameraMath";
 import {
   getMapScale,
   getScreenPoint,
+  matchPoint,
   panMap,
   pinchMap,
   pressMap,
+  renderFocusedMap,
   tapMunicipality,
   waitForCamera,
 } from "../helpers/mapGestures";
 import { renderApp } from "../helpers/renderApp";
+import { resizeWindow } from "../helpers/resizeWindow";
 
 const TOLEDO_CODE = "45168";
 const LLOCNOU_CODE = "46152";
@@ -20,18 +23,6 @@ const TABLET_LANDSCAPE = { width: 1180, height: 820 };
 const SPLIT_VIEW = { width: 320, height: 820 };
 
 const queryShowAllButton = () => screen.queryByRole("button", { name: "Show all of Spain" });
-const closeToPoint = ({ x, y }) => ({ x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) });
-
-async function renderFocusedMap(focusCode, window) {
-  const app = await renderApp({ routes: [{ name: "Map", params: { focusCode } }], window });
-  await waitForCamera();
-  return app;
-}
-
-async function resizeWindow(size) {
-  await act(async () => Dimensions.set({ window: { ...Dimensions.get("window"), ...size } }));
-  await waitForCamera();
-}
 
 describe("a pinch", () => {
   test("zooms about the fingers", async () => {
@@ -43,7 +34,7 @@ describe("a pinch", () => {
     await waitForCamera();
 
     expect(getMapScale()).toBeCloseTo(homeScale * 6);
-    expect(getScreenPoint(TOLEDO_CODE)).toEqual(closeToPoint(focalPoint));
+    expect(getScreenPoint(TOLEDO_CODE)).toEqual(matchPoint(focalPoint));
   });
 
   test("below the smallest scale returns to the whole country", async () => {
@@ -53,7 +44,7 @@ describe("a pinch", () => {
     await pinchMap({ x: 40, y: 200 }, 0.3);
     await waitForCamera();
 
-    expect(getScreenPoint(TOLEDO_CODE)).toEqual(closeToPoint(homePoint));
+    expect(getScreenPoint(TOLEDO_CODE)).toEqual(matchPoint(homePoint));
   });
 
   test("beyond the largest scale returns to it", async () => {
@@ -85,7 +76,7 @@ describe("a pan", () => {
     await panMap({ translationX: 50, translationY: -80 });
     await waitForCamera();
 
-    expect(getScreenPoint(TOLEDO_CODE)).toEqual(closeToPoint({ x: x + 50, y: y - 80 }));
+    expect(getScreenPoint(TOLEDO_CODE)).toEqual(matchPoint({ x: x + 50, y: y - 80 }));
   });
 
   test("continues after a fast release", async () => {
@@ -119,7 +110,7 @@ test("a double tap zooms in about the tapped point", async () => {
   await waitForCamera();
 
   expect(getMapScale()).toBeCloseTo(homeScale * 3);
-  expect(getScreenPoint(TOLEDO_CODE)).toEqual(closeToPoint(point));
+  expect(getScreenPoint(TOLEDO_CODE)).toEqual(matchPoint(point));
 });
 
 test("Show all returns to the whole country and then disappears", async () => {
@@ -131,7 +122,7 @@ test("Show all returns to the whole country and then disappears", async () => {
   await user.press(queryShowAllButton());
   await waitForCamera();
 
-  expect(getScreenPoint(TOLEDO_CODE)).toEqual(closeToPoint(homePoint));
+  expect(getScreenPoint(TOLEDO_CODE)).toEqual(matchPoint(homePoint));
   expect(queryShowAllButton()).not.toBeOnTheScreen();
 });
 
@@ -163,6 +154,21 @@ test("a municipality tapped where the card opens moves above it", async () => {
   expect(getScreenPoint(TOLEDO_CODE).y).toBeLessThan(620);
 });
 
+test("a tap where the card opens keeps a zoom that has not settled yet", async () => {
+  await renderApp();
+  await pinchMap(getScreenPoint(TOLEDO_CODE), 10);
+  await panMap({ translationY: 700 - getScreenPoint(TOLEDO_CODE).y });
+  await waitForCamera();
+  const point = getScreenPoint(TOLEDO_CODE);
+  const scale = getMapScale();
+
+  await pinchMap(point, 2);
+  await pressMap("tap", point);
+  await waitForCamera();
+
+  expect(getMapScale()).toBeCloseTo(scale * 2);
+});
+
 test("the camera survives a round trip through the Apple Maps layer", async () => {
   const { user } = await renderFocusedMap(LA_OROTAVA_CODE, TABLET_LANDSCAPE);
   const point = getScreenPoint(LA_OROTAVA_CODE);
@@ -172,7 +178,7 @@ test("the camera survives a round trip through the Apple Maps layer", async () =
   await user.press(screen.getByRole("button", { name: "Layer" }));
   await waitForCamera();
 
-  expect(getScreenPoint(LA_OROTAVA_CODE)).toEqual(closeToPoint(point));
+  expect(getScreenPoint(LA_OROTAVA_CODE)).toEqual(matchPoint(point));
 });
 
 describe("on an iPad", () => {
@@ -193,7 +199,7 @@ describe("on an iPad", () => {
     await tapMunicipality(TOLEDO_CODE);
     await waitForCamera();
 
-    expect(getScreenPoint(TOLEDO_CODE)).toEqual(closeToPoint(point));
+    expect(getScreenPoint(TOLEDO_CODE)).toEqual(matchPoint(point));
   });
 
   test("rotation keeps the zoom and the selection", async () => {
@@ -214,6 +220,16 @@ describe("on an iPad", () => {
     expect(screen.queryByTestId("side-panel")).not.toBeOnTheScreen();
     expect(screen.getByRole("heading", { name: "Toledo" })).toBeOnTheScreen();
     expect(Math.abs(getScreenPoint(TOLEDO_CODE).x - SPLIT_VIEW.width / 2)).toBeLessThan(60);
+  });
+
+  test("Split View does not return to a focused municipality after Show all", async () => {
+    const { user } = await renderFocusedMap(TOLEDO_CODE, TABLET_LANDSCAPE);
+    await user.press(queryShowAllButton());
+    await waitForCamera();
+
+    await resizeWindow(SPLIT_VIEW);
+
+    expect(queryShowAllButton()).not.toBeOnTheScreen();
   });
 
   test("Split View refits the whole country", async () => {

@@ -3,10 +3,13 @@ import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { isWorkletFunction } from "react-native-worklets";
 import { buildVisit } from "../../dev/sampleVisits";
 import {
-  longPressMunicipality,
+  getInsetBox,
   getScreenPoint,
+  longPressMunicipality,
+  matchPoint,
   panMap,
   pinchMap,
+  renderFocusedMap,
   tapMunicipality,
   waitForCamera,
 } from "../helpers/mapGestures";
@@ -26,6 +29,7 @@ jest.mock("../../src/features/map/MapScreen", () => {
   };
 });
 
+const LA_OROTAVA_CODE = "38026";
 const TOLEDO_CODE = "45168";
 const storedState = { visits: ["28079", "45165", "41091"].map((municipalityCode) => buildVisit({ municipalityCode })) };
 
@@ -99,6 +103,12 @@ test("the overview stays mounted and unchanged under a settled frame", async () 
   const currentProps = getPathProps();
   expect(screen.getByTestId("map-settled")).toBeOnTheScreen();
   expect(overviewProps.filter((props) => !currentProps.includes(props))).toHaveLength(0);
+});
+
+test("a settled frame coincides with the overview before any animated style applies to it", async () => {
+  await renderFocusedMap(LA_OROTAVA_CODE);
+
+  expect(getInsetBox("map-settled")).toMatchObject(matchPoint(getInsetBox("map-overview")));
 });
 
 test("names appear only when zoomed in", async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { processColor } from "react-native";
+import { AccessibilityInfo, processColor } from "react-native";
 import { buildVisit } from "../../dev/sampleVisits";
-import { longPressMunicipality, pressMap, tapMunicipality } from "../helpers/mapGestures";
+import { getMapScale, getScreenPoint, longPressMunicipality, pressMap, tapMunicipality } from "../helpers/mapGestures";
 import { advanceTime, renderApp } from "../helpers/renderApp";
 import { testDataset } from "../helpers/testDataset";
 
@@ -95,6 +95,15 @@ describe("a long press (acceptance check 2)", () => {
     expect(services.haptics.playedEffects).toEqual([]);
   });
 
+  test("does nothing on the empty sea where the Canaries would be without their inset", async () => {
+    await renderApp();
+    const { x, y } = getScreenPoint(LA_OROTAVA_CODE);
+
+    await pressMap("long-press", { x: x - 9.2 * getMapScale(), y: y + 6.2 * getMapScale() });
+
+    expect(queryProgress(0)).toBeOnTheScreen();
+  });
+
   test("does nothing at sea", async () => {
     await renderApp();
 
@@ -154,6 +163,14 @@ describe("the card", () => {
 
     expect(screen.getByText("Keep holding to mark")).toBeOnTheScreen();
     expect(queryProgress(0)).toBeOnTheScreen();
+  });
+
+  test("is announced to VoiceOver", async () => {
+    await renderApp();
+
+    await tapMunicipality(TOLEDO_CODE);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Toledo selected");
   });
 
   test("marks on a VoiceOver double tap", async () => {

@@ -83,6 +83,11 @@ export function MapScreen({ navigation, route }) {
     [haptics, selectionActions],
   );
 
+  function showAll() {
+    selectionActions.clearFocusRequest();
+    mapRef.current.showAll();
+  }
+
   function toggleLayer() {
     setInitialRegion(mapRef.current.getRegion());
     dispatch(setMapMode(isOverlay ? "own" : "overlay"));
@@ -130,7 +135,7 @@ export function MapScreen({ navigation, route }) {
         <View onLayout={layout.measureHeader}>
           <ProgressHeader progress={progress} onShare={() => navigation.navigate("Share")} />
         </View>
-        {isZoomed && <ShowAllButton onPress={() => mapRef.current.showAll()} />}
+        {isZoomed && <ShowAllButton onPress={showAll} />}
         <View aria-hidden={hasSheet} style={styles.bottomControls}>
           {layout.hasSidePanel && panel}
           {hasHint && !hasPanel && (

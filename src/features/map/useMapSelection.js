@@ -18,6 +18,7 @@ export function useMapSelection() {
         setSelection((current) => ({ ...NO_SELECTION, hereRequestId: (current.hereRequestId ?? 0) + 1 })),
       focusHereResult: (code) =>
         setSelection((current) => ({ ...current, selectedCode: code, focusRequest: { code } })),
+      clearFocusRequest: () => setSelection((current) => ({ ...current, focusRequest: null })),
       setUserPosition: (userPosition) => setSelection((current) => ({ ...current, userPosition })),
     }),
     [],

@@ -23,6 +23,7 @@ export const map = {
     scan: "Find past trips in your photos",
   },
   card: {
+    selected: "{{name}} selected",
     hold: "Hold to mark as visited",
     keepHolding: "Keep holding to mark",
     holdHint: "Marks it as visited today",

@@ -23,6 +23,7 @@ export const map = {
     scan: "Busca viajes en tus fotos",
   },
   card: {
+    selected: "Has seleccionado {{name}}",
     hold: "Mantén para marcar",
     keepHolding: "Mantén un poco más",
     holdHint: "Lo marca como visitado hoy",

@@ -1,9 +1,10 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 import { AnnotationLayer } from "../../../../components/maps/AnnotationLayer";
 import { BorderLayer } from "../../../../components/maps/BorderLayer";
 import { FillLayer } from "../../../../components/maps/FillLayer";
-import { getLayerTransform } from "./cameraMath";
+import { getLayerTransform, translateCamera } from "./cameraMath";
+import { REFERENCE_CAMERA } from "./CameraTransform";
 import { NewFillCover } from "./NewFillCover";
 
 // Magnifications between which a layer fades out, because strokes and text blur sooner than fills.
@@ -17,36 +18,33 @@ function MagnificationFade({ camera, frameScale, range, children }) {
   return <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>{children}</Animated.View>;
 }
 
+/** Centres by transform, because layout rounds `left` and `top` to pixels, and zooming would magnify that error. */
+function getFrameTransform({ camera, size }, viewSize) {
+  const centerOffset = { x: (viewSize.width - size.width) / 2, y: (viewSize.height - size.height) / 2 };
+  return getLayerTransform(camera, translateCamera(REFERENCE_CAMERA, centerOffset));
+}
+
 /**
- * Draws `frame`, and transforms it from the camera that it was built for to the live `camera`. Give each frame its own
- * key: a mounting view gets its paths and its transform in one commit, whereas an updated style follows a frame later.
- * `annotations` holds the extra props of AnnotationLayer.
+ * Draws `frame` as a child of CameraTransform. Its own transform is static, so a frame that mounts while the camera
+ * moves is aligned from its first paint. `annotations` holds the extra props of AnnotationLayer.
  */
 export function FrameLayers({ testID, camera, viewSize, annotations, ...layerProps }) {
   const { frame, colors } = layerProps;
-  // A worklet copies what it captures to the UI thread, so it must not capture `frame`.
-  const frameCamera = frame.camera;
-  const transformStyle = useAnimatedStyle(() => ({ transform: getLayerTransform(frameCamera, camera.get()) }));
-  const boxStyle = {
-    ...frame.size,
-    left: (viewSize.width - frame.size.width) / 2,
-    top: (viewSize.height - frame.size.height) / 2,
-    backgroundColor: colors.mapBackground,
-  };
+  const transform = getFrameTransform(frame, viewSize);
   return (
-    <Animated.View testID={testID} style={[styles.frame, boxStyle, transformStyle]}>
+    <View testID={testID} style={[styles.frame, frame.size, { transform, backgroundColor: colors.mapBackground }]}>
       <FillLayer {...layerProps} />
       <NewFillCover {...layerProps} />
-      <MagnificationFade camera={camera} frameScale={frameCamera.scale} range={BORDER_FADE_RANGE}>
+      <MagnificationFade camera={camera} frameScale={frame.camera.scale} range={BORDER_FADE_RANGE}>
         <BorderLayer frame={frame} colors={colors} />
       </MagnificationFade>
-      <MagnificationFade camera={camera} frameScale={frameCamera.scale} range={ANNOTATION_FADE_RANGE}>
+      <MagnificationFade camera={camera} frameScale={frame.camera.scale} range={ANNOTATION_FADE_RANGE}>
         <AnnotationLayer {...layerProps} {...annotations} />
       </MagnificationFade>
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: "absolute", pointerEvents: "none" },
+  frame: { position: "absolute" },
 });

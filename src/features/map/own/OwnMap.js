@@ -7,10 +7,11 @@ import { scheduleOnUI } from "react-native-worklets";
 import { useAppTheme } from "../../../../components/theme";
 import { useDataset } from "../../../context/ServicesContext";
 import { getWorldRect } from "../../../geo/frame/buildFrame";
-import { unprojectPoint } from "../../../geo/projection";
+import { isVacatedByInset, unprojectPoint } from "../../../geo/projection";
 import { findPressedCode } from "../findPressedCode";
 import { getCameraRegion, getFocusCamera, getHomeCamera, getRegionCamera, getRevealCamera } from "./cameraFraming";
 import { clampCamera } from "./cameraMath";
+import { CameraTransform } from "./CameraTransform";
 import { FrameLayers } from "./FrameLayers";
 import { buildOverviewFrame, buildSettledFrame } from "./mapFrames";
 import { useMapCamera } from "./useMapCamera";
@@ -45,7 +46,7 @@ export function OwnMap({
     initialRegion ? clampCamera(getRegionCamera(initialRegion, size), limits) : limits.home,
   );
   const cameraControls = useMapCamera(settledCamera, setSettledCamera);
-  const { camera, opacity, getCamera, moveCamera, applyLimits } = cameraControls;
+  const { camera, opacity, getTargetCamera, moveCamera, applyLimits } = cameraControls;
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const isZoomed = !settledCamera.isHome;
 
@@ -58,9 +59,10 @@ export function OwnMap({
   }, [applyLimits, limits]);
 
   const revealSelection = useEffectEvent(() => {
-    if (isZoomed && selectedCode) {
+    const target = getTargetCamera();
+    if (selectedCode && !target.isHome) {
       const { labelPoint } = dataset.getMunicipality(selectedCode);
-      const revealCamera = getRevealCamera(labelPoint, settledCamera, size, contentInsets);
+      const revealCamera = getRevealCamera(labelPoint, target, size, contentInsets);
       if (revealCamera) {
         scheduleOnUI(moveCamera, revealCamera);
       }
@@ -72,12 +74,14 @@ export function OwnMap({
     focusMunicipality: (code) =>
       scheduleOnUI(moveCamera, getFocusCamera(dataset.getMunicipality(code), size, contentInsets)),
     showAll: () => scheduleOnUI(moveCamera, limits.home),
-    getRegion: () => (getCamera().isHome ? null : getCameraRegion(getCamera(), size)),
+    getRegion: () => (getTargetCamera().isHome ? null : getCameraRegion(getTargetCamera(), size)),
   }));
 
   const findCode = useCallback(
     (point) =>
-      findPressedCode(dataset, { coordinate: unprojectPoint(point), pointsPerDegree: point.scale, selectedCode }),
+      isVacatedByInset(point)
+        ? null
+        : findPressedCode(dataset, { coordinate: unprojectPoint(point), pointsPerDegree: point.scale, selectedCode }),
     [dataset, selectedCode],
   );
   const onTap = useCallback((point) => onPressMunicipality(findCode(point)), [findCode, onPressMunicipality]);
@@ -111,22 +115,24 @@ export function OwnMap({
         collapsable={false}
         style={[StyleSheet.absoluteFill, styles.map, fadeStyle]}
       >
-        <FrameLayers
-          key={homeScale}
-          testID="map-overview"
-          frame={overviewFrame}
-          annotations={annotations}
-          {...layerProps}
-        />
-        {settledFrame && (
+        <CameraTransform camera={camera} viewSize={size}>
           <FrameLayers
-            key={JSON.stringify(settledCamera)}
-            testID="map-settled"
-            frame={settledFrame}
+            key={homeScale}
+            testID="map-overview"
+            frame={overviewFrame}
             annotations={annotations}
             {...layerProps}
           />
-        )}
+          {settledFrame && (
+            <FrameLayers
+              key={JSON.stringify(settledCamera)}
+              testID="map-settled"
+              frame={settledFrame}
+              annotations={annotations}
+              {...layerProps}
+            />
+          )}
+        </CameraTransform>
       </Animated.View>
     </GestureDetector>
   );

@@ -14,7 +14,7 @@ function clamp(value, minimum, maximum) {
 }
 
 /** Multiplies the scale by `factor`. The world point at `anchor` (points from the view's centre) does not move. */
-export function zoomCamera(camera, factor, anchor) {
+function zoomCamera(camera, factor, anchor) {
   "worklet";
   const scale = camera.scale * factor;
   const shift = 1 / camera.scale - 1 / scale;
@@ -48,6 +48,12 @@ export function translateCamera(camera, translation) {
   "worklet";
   const { x, y, scale } = camera;
   return { x: x - translation.x / scale, y: y - translation.y / scale, scale };
+}
+
+/** Returns the distance between the centres of two cameras, in points of `camera`. */
+export function getCameraDistance(camera, target) {
+  "worklet";
+  return Math.hypot(target.x - camera.x, target.y - camera.y) * camera.scale;
 }
 
 /** Applies one pan event, with resistance on an axis that is out of range. */

@@ -31,6 +31,12 @@ export function useMapCamera(initialCamera, onSettle) {
       return interpolateCamera(transition.get().from, transition.get().to, progress.get());
     }
 
+    /** Returns the camera at which the current animation ends. */
+    function getTargetCamera() {
+      "worklet";
+      return transition.get().to;
+    }
+
     function isAnimating() {
       "worklet";
       return progress.get() < 1;
@@ -69,14 +75,24 @@ export function useMapCamera(initialCamera, onSettle) {
     /** Follows a change of the window or the controls. A camera at home, or now below its scale, goes to the new home. */
     function applyLimits(limits) {
       "worklet";
-      const { to } = transition.get();
+      const target = getTargetCamera();
       const { home } = limits;
-      const hasMoved = to.x !== home.x || to.y !== home.y || to.scale !== home.scale;
-      if (hasMoved && clampCamera(to, limits).isHome) {
+      const isAtHome = target.x === home.x && target.y === home.y && target.scale === home.scale;
+      if (!isAtHome && clampCamera(target, limits).isHome) {
         moveCamera(home);
       }
     }
 
-    return { camera, opacity, getCamera, isAnimating, setCamera, animateCamera, moveCamera, applyLimits };
+    return {
+      camera,
+      opacity,
+      getCamera,
+      getTargetCamera,
+      isAnimating,
+      setCamera,
+      animateCamera,
+      moveCamera,
+      applyLimits,
+    };
   }, [camera, transition, progress, opacity, isMotionReduced, onSettle]);
 }

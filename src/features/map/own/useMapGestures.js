@@ -3,7 +3,14 @@ import { Gesture } from "react-native-gesture-handler";
 import { Easing, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { LONG_PRESS_DURATION_MS } from "../longPressDuration";
-import { applyPan, applyPinch, clampCamera, translateCamera, zoomCameraWithinLimits } from "./cameraMath";
+import {
+  applyPan,
+  applyPinch,
+  clampCamera,
+  getCameraDistance,
+  translateCamera,
+  zoomCameraWithinLimits,
+} from "./cameraMath";
 
 const TAP_MAX_DISTANCE = 10;
 const DOUBLE_TAP_MAX_DISTANCE = 40;
@@ -23,20 +30,25 @@ export function useMapGestures({ cameraControls, limits, size, onTap, onLongPres
   const isPanning = useSharedValue(false);
   const isPinching = useSharedValue(false);
   const needsRelease = useSharedValue(false);
-  const pinchAnchor = useSharedValue({ x: 0, y: 0 });
+  const hasStoppedMotion = useSharedValue(false);
+  // Null unless the current touches have pinched.
+  const pinchAnchor = useSharedValue(null);
   const { width, height } = size;
 
   return useMemo(() => {
-    const { getCamera, isAnimating, setCamera, animateCamera, moveCamera } = cameraControls;
+    const { getCamera, getTargetCamera, isAnimating, setCamera, animateCamera, moveCamera } = cameraControls;
 
     function getAnchor(x, y) {
       "worklet";
       return { x: x - width / 2, y: y - height / 2 };
     }
 
-    function getPressedPoint(event) {
+    /** A finger that stopped a moving map was not aimed at what it landed on, so it neither selects nor marks. */
+    function reportPress(onPress, event) {
       "worklet";
-      return translateCamera(getCamera(), { x: width / 2 - event.x, y: height / 2 - event.y });
+      if (!hasStoppedMotion.get()) {
+        scheduleOnRN(onPress, translateCamera(getCamera(), { x: width / 2 - event.x, y: height / 2 - event.y }));
+      }
     }
 
     function holdCamera(camera) {
@@ -45,16 +57,18 @@ export function useMapGestures({ cameraControls, limits, size, onTap, onLongPres
       setCamera(camera);
     }
 
-    /** Once both gestures have ended, adds momentum and returns the camera to its limits. */
+    /** Once both gestures have ended, returns the camera to its limits. Only a pan without a pinch has momentum. */
     function releaseCamera(velocityX, velocityY) {
       "worklet";
       if (isPanning.get() || isPinching.get() || !needsRelease.get()) {
         return;
       }
       needsRelease.set(false);
-      const hasMomentum = Math.hypot(velocityX, velocityY) > MIN_MOMENTUM_SPEED;
+      const anchor = pinchAnchor.get();
+      pinchAnchor.set(null);
+      const hasMomentum = anchor === null && Math.hypot(velocityX, velocityY) > MIN_MOMENTUM_SPEED;
       const momentum = hasMomentum ? MOMENTUM_POINTS_PER_VELOCITY : 0;
-      const camera = zoomCameraWithinLimits(getCamera(), 1, pinchAnchor.get(), limits);
+      const camera = anchor ? zoomCameraWithinLimits(getCamera(), 1, anchor, limits) : getCamera();
       const target = translateCamera(camera, { x: velocityX * momentum, y: velocityY * momentum });
       animateCamera(clampCamera(target, limits), {
         duration: hasMomentum ? MOMENTUM_DURATION_MS : REBOUND_DURATION_MS,
@@ -66,6 +80,7 @@ export function useMapGestures({ cameraControls, limits, size, onTap, onLongPres
       .withTestId("map-pan")
       .enableTrackpadTwoFingerGesture(true)
       .onBegin(() => {
+        hasStoppedMotion.set(getCameraDistance(getCamera(), getTargetCamera()) > TAP_MAX_DISTANCE);
         if (isAnimating()) {
           holdCamera(getCamera());
         }
@@ -81,6 +96,10 @@ export function useMapGestures({ cameraControls, limits, size, onTap, onLongPres
       .withTestId("map-pinch")
       .onStart(() => isPinching.set(true))
       .onChange((event) => {
+        // iOS continues a pinch after one finger lifts, with the other finger as its focal point. A trackpad reports 0.
+        if (event.numberOfPointers === 1) {
+          return;
+        }
         pinchAnchor.set(getAnchor(event.focalX, event.focalY));
         holdCamera(applyPinch(getCamera(), event.scaleChange, pinchAnchor.get(), limits));
       })
@@ -103,13 +122,25 @@ export function useMapGestures({ cameraControls, limits, size, onTap, onLongPres
     const tap = Gesture.Tap()
       .withTestId("map-tap")
       .maxDistance(TAP_MAX_DISTANCE)
-      .onStart((event) => scheduleOnRN(onTap, getPressedPoint(event)));
+      .onStart((event) => reportPress(onTap, event));
 
     const longPress = Gesture.LongPress()
       .withTestId("map-long-press")
       .minDuration(LONG_PRESS_DURATION_MS)
-      .onStart((event) => scheduleOnRN(onLongPress, getPressedPoint(event)));
+      .onStart((event) => reportPress(onLongPress, event));
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, Gesture.Exclusive(doubleTap, tap));
-  }, [cameraControls, limits, width, height, onTap, onLongPress, isPanning, isPinching, needsRelease, pinchAnchor]);
+  }, [
+    cameraControls,
+    limits,
+    width,
+    height,
+    onTap,
+    onLongPress,
+    isPanning,
+    isPinching,
+    needsRelease,
+    hasStoppedMotion,
+    pinchAnchor,
+  ]);
 }

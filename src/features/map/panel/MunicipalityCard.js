@@ -6,6 +6,7 @@ import { AppText } from "../../../../components/AppText";
 import { IconAction } from "../../../../components/IconAction";
 import { Silhouette } from "../../../../components/maps/Silhouette";
 import { BUTTON_HEIGHT, radius, spacing, useAppTheme } from "../../../../components/theme";
+import { useAnnouncement } from "../../../../components/useAnnouncement";
 import { useDataset } from "../../../context/ServicesContext";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { selectVisit } from "../../../redux/visitSelectors";
@@ -22,6 +23,7 @@ export function MunicipalityCard({ municipalityCode, onMark, onOpenDetail }) {
   const dataset = useDataset();
   const visit = useSelector((state) => selectVisit(state, municipalityCode));
   const { name, provinceCode, population } = dataset.getMunicipality(municipalityCode);
+  useAnnouncement(t("map.card.selected", { name }));
   const facts = [formatProvinceName(dataset.getProvince(provinceCode))];
   if (population !== null) {
     facts.push(t("common.people", { count: population }).replace(" ", NO_BREAK_SPACE));
