@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { buildVisit } from "../../dev/sampleVisits";
 import { exportFromSettings, pickInSettings, pressButton } from "../helpers/backupActions";
 import { readStoredVisits } from "../helpers/readStoredVisits";
@@ -103,4 +104,16 @@ test("Export CSV shares one row per visit", async () => {
   const text = await exportFromSettings(app, "Export CSV");
 
   expect(text).toBe("\ufeffINE code;Municipality;Province;Date;Note\r\n45168;Toledo;Toledo;1998;Corpus\r\n");
+});
+
+describe("in a 320 pt window", () => {
+  afterEach(() => Dimensions.get.mockRestore());
+
+  test("the four group tiles take two rows", async () => {
+    jest.spyOn(Dimensions, "get").mockReturnValue({ width: 320, height: 820, scale: 2, fontScale: 1 });
+
+    await renderPreview(["Toledo;;"]);
+
+    expect(screen.getByRole("button", { name: "New: 1" })).toHaveStyle({ flexBasis: "40%" });
+  });
 });

@@ -4,17 +4,18 @@ import { AppText } from "../../../../components/AppText";
 import { PRESSED_OPACITY, radius, spacing, useAppTheme } from "../../../../components/theme";
 import { useFormatters } from "../../../i18n/useFormatters";
 
-// Tiles of this width fill two columns on a phone.
-const LARGE_TEXT_TILE_WIDTH = 140;
-const LARGE_FONT_SCALE = 1.2;
+// The window width that a tile needs for its longest label at a font scale of 1, margins included.
+const MIN_WIDTH_PER_TILE = 90;
+const TWO_COLUMN_FLEX_BASIS = "40%";
 
 /** One tile per group, with its item count. The selected tile decides which items the preview lists. */
 export function GroupTabs({ groups, selectedKey, onSelect }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatInteger } = useFormatters();
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > LARGE_FONT_SCALE ? LARGE_TEXT_TILE_WIDTH : 0;
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width >= groups.length * MIN_WIDTH_PER_TILE * fontScale;
+  const flexBasis = fitsOneRow ? 0 : TWO_COLUMN_FLEX_BASIS;
 
   return (
     <View style={styles.tabs}>
