@@ -1,5 +1,6 @@
 // Every selector takes (state, dataset) and leaves out tombstones and codes that the dataset does not have.
 import { createSelector } from "@reduxjs/toolkit";
+import { groupCodesByProvince } from "../geo/groupCodesByProvince";
 import { calculatePercentage } from "../visits/calculatePercentage";
 import { areArraysEqual } from "../visits/compareRecords";
 import { selectVisitRecords } from "./visitSelectors";
@@ -23,13 +24,8 @@ export const selectVisitedCodes = createSelector([selectVisitedCodeList], (codes
 
 function createProvinceGrouper() {
   let previousGroups = {};
-  return function groupCodesByProvince(codes, dataset) {
-    const groups = {};
-    codes.forEach((code) => {
-      const provinceCode = dataset.getProvinceCode(code);
-      groups[provinceCode] ??= [];
-      groups[provinceCode].push(code);
-    });
+  return function groupVisitedCodes(codes, dataset) {
+    const groups = groupCodesByProvince(dataset, codes);
     for (const [provinceCode, group] of Object.entries(groups)) {
       const previousGroup = previousGroups[provinceCode] ?? [];
       // Most groups are already in order, so the first comparison avoids most sorting.
