@@ -102,6 +102,12 @@ test.each(["Albarracín", "Bulnes", "28189", "Gerona"])("the example %s has resu
   expect(listPlaceRows()).not.toHaveLength(0);
 });
 
+test("the placeholder is one word at 200% text size", async () => {
+  await renderApp({ routes: [{ name: "Search" }], window: { fontScale: 2 } });
+
+  expect(screen.getByPlaceholderText("Search")).toBeOnTheScreen();
+});
+
 test("clearing the text brings the examples back", async () => {
   const { user } = await renderApp();
   await enterQuery(user, "bulnes");

@@ -10,8 +10,8 @@ import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from "..
 
 // Longer than any place name.
 const MAX_QUERY_LENGTH = 200;
-// In a window narrower than this times the font scale, Cancel is an icon so that the field keeps its width.
-const MIN_WIDTH_FOR_CANCEL_TEXT = 280;
+// In a window narrower than this times the font scale, Cancel is an icon and the placeholder is one word.
+const MIN_REGULAR_WIDTH = 340;
 
 function renderSearchIcon() {
   return <AppIcon name="magnify" />;
@@ -22,6 +22,7 @@ export function SearchField({ query, paddingHorizontal, onChangeQuery, onSubmit,
   const { colors } = useAppTheme();
   const { top } = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_REGULAR_WIDTH * fontScale;
   const inputRef = useRef(null);
 
   function focusInput() {
@@ -46,7 +47,7 @@ export function SearchField({ query, paddingHorizontal, onChangeQuery, onSubmit,
         ref={inputRef}
         role="searchbox"
         accessibilityLabel={t("search.fieldLabel")}
-        placeholder={t("search.placeholder")}
+        placeholder={t(isNarrow ? "search.shortPlaceholder" : "search.placeholder")}
         placeholderTextColor={colors.textSecondary}
         value={query}
         onChangeText={onChangeQuery}
@@ -67,10 +68,10 @@ export function SearchField({ query, paddingHorizontal, onChangeQuery, onSubmit,
         style={[styles.field, { backgroundColor: colors.track }]}
         inputStyle={[styles.input, { color: colors.text }]}
       />
-      {width >= MIN_WIDTH_FOR_CANCEL_TEXT * fontScale ? (
-        <AppButton label={t("common.cancel")} variant="text" isCompact onPress={onCancel} style={styles.cancel} />
-      ) : (
+      {isNarrow ? (
         <IconAction icon="close" label={t("common.cancel")} size={28} onPress={onCancel} style={styles.cancel} />
+      ) : (
+        <AppButton label={t("common.cancel")} variant="text" isCompact onPress={onCancel} style={styles.cancel} />
       )}
     </View>
   );

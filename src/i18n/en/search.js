@@ -1,6 +1,7 @@
 export const search = {
   fieldLabel: "Search places",
   placeholder: "Place or postal code",
+  shortPlaceholder: "Search",
   showKeyboard: "Show keyboard",
   clearQuery: "Clear text",
   recent: "Recent",

@@ -1,6 +1,7 @@
 export const search = {
   fieldLabel: "Buscar lugares",
   placeholder: "Lugar o código postal",
+  shortPlaceholder: "Buscar",
   showKeyboard: "Mostrar el teclado",
   clearQuery: "Borrar el texto",
   recent: "Recientes",
