@@ -62,17 +62,22 @@ function buildRankingTiers({ postcodeKeys, municipalityKeys, currentNameKeys, en
   const exactMatch = buildExactMatch(words);
   const namePrefixMatch = buildNamePrefixMatch(words);
   const wordPrefixMatch = buildWordPrefixMatch(words);
-  const wordsWithoutArticle = removeArticle(words.join(" ")).split(" ");
   return [
     { keyTable: postcodeKeys, ...namePrefixMatch, maxCount: RESULT_LIMIT },
     { keyTable: municipalityKeys, ...exactMatch, maxCount: Infinity },
     { keyTable: currentNameKeys, ...namePrefixMatch, maxCount: RESULT_LIMIT },
     { keyTable: entityKeys, ...exactMatch, maxCount: Infinity },
     { keyTable: municipalityKeys, ...wordPrefixMatch, maxCount: RESULT_LIMIT },
-    // The query may add an article that the name lacks: "El Ferrol".
-    { keyTable: currentNameKeys, ...buildExactMatch(wordsWithoutArticle), maxCount: RESULT_LIMIT },
+    ...buildAddedArticleTiers(currentNameKeys, words),
     { keyTable: entityKeys, ...wordPrefixMatch, maxCount: RESULT_LIMIT },
   ];
+}
+
+/** Returns the tier for a query that adds an article to a name ("El Ferrol"), or none if words starts without one. */
+function buildAddedArticleTiers(keyTable, words) {
+  const nameWords = removeArticle(words.join(" ")).split(" ");
+  if (nameWords.length === words.length) return [];
+  return [{ keyTable, ...buildExactMatch(nameWords), maxCount: RESULT_LIMIT }];
 }
 
 function buildExactMatch(words) {
