@@ -8,16 +8,19 @@ import { buildArcPathTable } from "./map/buildArcPathTable";
 import { buildMapLabels } from "./map/buildMapLabels";
 import { buildMapTiles } from "./map/buildMapTiles";
 
-/** Ceuta, Melilla and the other territories. */
-const DOT_PROVINCE_CODES = ["51", "52", "54"];
+/** The other territories, Ceuta and Melilla, in drawing order: Ceuta's dot overlaps that of Isla del Perejil. */
+const DOT_PROVINCE_CODES = ["54", "51", "52"];
 
+/** `provinces` covers the main polygon of each unit; `provinceExtents` also covers remote islets. */
 function buildMapRects(dataset) {
   const provinces = {};
+  const provinceExtents = {};
   for (const { code } of dataset.getProvinces()) {
     const municipalities = dataset.getProvinceMunicipalities(code);
     provinces[code] = municipalities.map(({ mainBbox }) => projectBox(mainBbox)).reduce(mergeRects);
+    provinceExtents[code] = municipalities.map(({ bbox }) => projectBox(bbox)).reduce(mergeRects);
   }
-  return { country: Object.values(provinces).reduce(mergeRects, INSET_RECT), provinces };
+  return { country: Object.values(provinces).reduce(mergeRects, INSET_RECT), provinces, provinceExtents };
 }
 
 export function buildMapParts(_sourceData, dataset) {

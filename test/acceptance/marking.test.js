@@ -165,6 +165,17 @@ describe("the card", () => {
     expect(queryProgress(0)).toBeOnTheScreen();
   });
 
+  test.each([
+    { fontScale: 1, silhouetteCount: 1 },
+    { fontScale: 2, silhouetteCount: 0 },
+  ])("has $silhouetteCount silhouettes at font scale $fontScale", async ({ fontScale, silhouetteCount }) => {
+    await renderApp({ window: { width: 390, height: 844, fontScale } });
+
+    await tapMunicipality(TOLEDO_CODE);
+
+    expect(screen.getByTestId("municipality-card").findAllByType("RNSVGSvgView")).toHaveLength(silhouetteCount);
+  });
+
   test("is announced to VoiceOver", async () => {
     await renderApp();
 

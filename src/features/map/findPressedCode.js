@@ -1,16 +1,17 @@
 import { getMunicipalityLocator } from "../../geo/createMunicipalityLocator";
-import { getDots } from "../../geo/frame/getDots";
+import { DOT_RADIUS, getDots } from "../../geo/frame/getDots";
 import { getMercatorY } from "../../geo/projection";
 
 const DOT_TOUCH_RADIUS = 22;
 
+/** A later dot is drawn on top, so it wins unless an earlier one is nearer by more than DOT_RADIUS. */
 function findNearestDot(dots, coordinate, pointsPerDegree) {
   let nearestDot = null;
   for (const dot of dots) {
     const deltaX = dot.coordinate.longitude - coordinate.longitude;
     const deltaY = getMercatorY(dot.coordinate.latitude) - getMercatorY(coordinate.latitude);
     const distance = Math.hypot(deltaX, deltaY) * pointsPerDegree;
-    if (distance <= (nearestDot?.distance ?? DOT_TOUCH_RADIUS)) {
+    if (distance <= DOT_TOUCH_RADIUS && (nearestDot === null || distance <= nearestDot.distance + DOT_RADIUS)) {
       nearestDot = { ...dot, distance };
     }
   }

@@ -3,6 +3,8 @@ import { projectCoordinate, unprojectPoint } from "../../geo/projection";
 import { findPressedCode } from "./findPressedCode";
 
 const COUNTRY_SCALE = 26;
+const CEUTA_CODE = "51001";
+const PEREJIL_CODE = "54001";
 const MELILLA_CODE = "52001";
 const TARIFA_CODE = "11035";
 const LLOCNOU_CODE = "46152";
@@ -28,6 +30,14 @@ test("a press inside a municipality wins over a nearby dot", () => {
 
 test("a press on the dot of the selected unit wins over the municipality beneath it", () => {
   expect(pressNear(LLOCNOU_CODE, { offsetY: 4, selectedCode: LLOCNOU_CODE })).toBe(LLOCNOU_CODE);
+});
+
+test("a press on two overlapping dots selects the one on top", () => {
+  expect(pressNear(PEREJIL_CODE, { offsetY: 0 })).toBe(CEUTA_CODE);
+});
+
+test("a covered dot can be pressed once zooming uncovers it", () => {
+  expect(pressNear(PEREJIL_CODE, { offsetY: 0, pointsPerDegree: 80 })).toBe(PEREJIL_CODE);
 });
 
 test("a unit that is large enough to press has no dot", () => {

@@ -32,7 +32,8 @@ export function getMapLayout({ size, safeAreaInsets, headerHeight, hintHeight, p
   const heightBelowHeader = size.height - stackedInsets.top - MIN_HEIGHT_ABOVE_PANEL;
 
   if (!hasSidePanel) {
-    const contentInsets = panelHeight > 0 ? { ...stackedInsets, bottom: panelHeight } : stackedInsets;
+    const sheetHeight = Math.min(panelHeight, heightBelowHeader);
+    const contentInsets = sheetHeight > 0 ? { ...stackedInsets, bottom: sheetHeight } : stackedInsets;
     return { hasSidePanel, column, homeInsets: stackedInsets, contentInsets, maxPanelHeight: heightBelowHeader };
   }
 

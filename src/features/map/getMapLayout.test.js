@@ -26,6 +26,12 @@ test("a sheet covers the bottom edge", () => {
   expect(getLayout(PHONE, 250).contentInsets).toMatchObject({ right: 0, bottom: 250 });
 });
 
+test("a sheet whose content scrolls covers only maxPanelHeight", () => {
+  const { contentInsets, maxPanelHeight } = getLayout(PHONE, 2_000);
+
+  expect(contentInsets.bottom).toBe(maxPanelHeight);
+});
+
 test("a side panel covers the right edge", () => {
   const { column, contentInsets } = getLayout(TABLET_PORTRAIT, 250);
 

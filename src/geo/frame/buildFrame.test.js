@@ -1,5 +1,5 @@
 import { createSeededRandom } from "../../../dev/createSeededRandom";
-import { testDataset } from "../../../test/helpers/testDataset";
+import { describeWithFullDataset, testDataset } from "../../../test/helpers/testDataset";
 import { getMunicipalityLocator } from "../createMunicipalityLocator";
 import { FULL_DETAIL_LEVEL } from "../detailLevels";
 import { projectCoordinate, unprojectPoint } from "../projection";
@@ -10,6 +10,8 @@ import { buildFillPath, buildPaths } from "./framePaths";
 
 const PHONE = { width: 390, height: 844 };
 const LARGE_TABLET = { width: 1192, height: 1536 };
+const ALMERIA_CODE = "04013";
+const ALBORAN_ISLAND = { latitude: 35.939, longitude: -3.035 };
 const TREVINO_CODE = "09109";
 const LA_OROTAVA_CODE = "38026";
 const SAMPLE_COUNT = 300;
@@ -90,6 +92,17 @@ test.each(FRAME_CASES)("a fill around %s at scale %d covers the visited units on
 
 test("buildFillPath returns null for units outside the frame", () => {
   expect(buildFillPath(testDataset, buildFrameAt(TREVINO_CODE, 300), [LA_OROTAVA_CODE])).toBeNull();
+});
+
+describeWithFullDataset("on the full dataset", () => {
+  test("buildFillPath fills an islet that is far from the rest of its province", () => {
+    const frame = buildFrame(testDataset, {
+      camera: { ...projectCoordinate(ALBORAN_ISLAND), scale: 20_000 },
+      size: PHONE,
+    });
+
+    expect(buildFillPath(testDataset, frame, [ALMERIA_CODE])).not.toBeNull();
+  });
 });
 
 test.each([300, 1_100])("each edge of a fill lies on exactly one border segment at scale %d", (scale) => {

@@ -1,7 +1,7 @@
 import { dissolveMunicipalities } from "../dissolveMunicipalities";
 import { getTopology } from "../getTopology";
 import { buildPolygonFragments, isBoxInView } from "./fragments";
-import { getViewPoint } from "./rects";
+import { doRectsIntersect, getViewPoint } from "./rects";
 
 /** Core Graphics outlines and rasterizes a stroked path as a whole, so the borders are split into short paths. */
 const PATH_VERTEX_COUNT = 3_000;
@@ -34,12 +34,18 @@ export function getPathTransform(frame) {
 
 /** Returns one path for the union of `codes`, which belong to one province, or null if `frame` shows none of them. */
 export function buildFillPath(dataset, frame, codes) {
+  if (codes.length === 0) {
+    return null;
+  }
+  const province = dataset.getProvince(dataset.getProvinceCode(codes[0]));
+  if (!doRectsIntersect(dataset.loadPart("mapRects").provinceExtents[province.code], frame.rect)) {
+    return null;
+  }
   const boxes = dataset.loadPart("municipalityBoxes");
   const visibleCodes = codes.filter((code) => isBoxInView(boxes, dataset.getMunicipalityIndex(code), frame.bboxes));
   if (visibleCodes.length === 0) {
     return null;
   }
-  const province = dataset.getProvince(dataset.getProvinceCode(codes[0]));
   const polygons =
     visibleCodes.length === province.municipalityCount
       ? getTopology(dataset).getProvincePolygons(province.code)

@@ -2,7 +2,7 @@ import { projectBox } from "../projection";
 import { getRectSize } from "./rects";
 
 export const DOT_RADIUS = 2.5;
-export const SELECTED_DOT_RADIUS = 6;
+const SELECTED_DOT_RADIUS = 6;
 
 /** A municipality narrower and shorter than this, in points, is too small to see or press. */
 const MIN_SHAPE_SIZE = 12;

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import { AppButton } from "../../../../components/AppButton";
 import { AppText } from "../../../../components/AppText";
@@ -14,11 +14,14 @@ import { HoldButton } from "./HoldButton";
 import { VisitStatus } from "./VisitStatus";
 
 const SILHOUETTE_SIZE = 64;
+/** Above this text size, the name needs the width of the silhouette. */
+const MAX_SILHOUETTE_FONT_SCALE = 1.4;
 const NO_BREAK_SPACE = "\u00a0";
 
 export function MunicipalityCard({ municipalityCode, onMark, onOpenDetail }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const { formatProvinceName } = useFormatters();
   const dataset = useDataset();
   const visit = useSelector((state) => selectVisit(state, municipalityCode));
@@ -33,12 +36,14 @@ export function MunicipalityCard({ municipalityCode, onMark, onOpenDetail }) {
   return (
     <View testID="municipality-card" style={styles.card}>
       <View style={styles.summary}>
-        <Silhouette
-          dataset={dataset}
-          municipalityCode={municipalityCode}
-          size={SILHOUETTE_SIZE}
-          isVisited={Boolean(visit)}
-        />
+        {fontScale <= MAX_SILHOUETTE_FONT_SCALE && (
+          <Silhouette
+            dataset={dataset}
+            municipalityCode={municipalityCode}
+            size={SILHOUETTE_SIZE}
+            isVisited={Boolean(visit)}
+          />
+        )}
         <View style={styles.texts}>
           <AppText variant="title" role="heading" style={styles.name}>
             {name}

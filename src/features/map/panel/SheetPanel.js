@@ -41,7 +41,7 @@ export function SheetPanel({ maxHeight, onClose, onHeightChange, children }) {
       >
         <BottomSheetScrollView
           alwaysBounceVertical={false}
-          onContentSizeChange={(_width, height) => onHeightChange(Math.min(height + HANDLE_HEIGHT, maxHeight))}
+          onContentSizeChange={(_width, height) => onHeightChange(height + HANDLE_HEIGHT)}
         >
           <PanelBody onClose={onClose} style={{ paddingBottom: Math.max(safeAreaInsets.bottom, spacing.lg) }}>
             {children}
