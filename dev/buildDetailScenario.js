@@ -23,6 +23,7 @@ export const PATONES_PHOTOS = PATONES_ASSETS.slice(0, 5).map(({ id: assetId, cre
  * Returns a scenario that opens Detail on a device whose photo library holds PATONES_ASSETS.
  *
  * - `visit`: fields of the visit, which is dated today by default, or null for an unvisited municipality.
+ * - `cachedSummary`: its wikiCache entry. `conflictingDraft`: a typed note that could not be merged with the visit's.
  * - `hasIndex`: whether a photo scan has finished.
  * - `viewedPhotoId`: opens the viewer on that photo.
  * - Every other key holds the options of the stand-in with that name.
@@ -31,6 +32,7 @@ export function buildDetailScenario({
   municipalityCode = PATONES_CODE,
   visit = {},
   cachedSummary,
+  conflictingDraft,
   hasIndex = true,
   viewedPhotoId,
   photoLibrary,
@@ -39,6 +41,7 @@ export function buildDetailScenario({
   const entries = {
     ...buildStoredEntries({
       visits: visit ? [buildVisit({ municipalityCode, date: "2026-10-12", ...visit })] : [],
+      noteConflicts: { drafts: conflictingDraft ? { [municipalityCode]: conflictingDraft } : {} },
       wikiCache: { entries: cachedSummary ? { [municipalityCode]: { municipalityCode, ...cachedSummary } } : {} },
     }),
     ...(hasIndex && buildStoredPhotoIndex(PATONES_ASSETS)),

@@ -19,6 +19,7 @@ export function PhotoThumbnail({ uri, size, accessibilityLabel, onError }) {
       {uri ? (
         <Image
           accessibilityIgnoresInvertColors
+          testID="thumbnail-image"
           source={{ uri }}
           recyclingKey={uri}
           cachePolicy="memory"

@@ -54,6 +54,7 @@ export const detailScenarios = {
       counter.scrollIntoView({ block: "center" });
     },
   },
+  "detail-note-conflict": buildDetailScenario({ visit: { note: LONG_NOTE }, conflictingDraft: NOTE }),
   "detail-unmark-dialog": {
     ...buildDetailScenario({ visit: TWO_PHOTO_VISIT }),
     async play({ screen, t }) {

@@ -1,7 +1,20 @@
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
-import { summaryCached, summaryRemoved } from "./wikiCacheSlice";
+import { selectCachedSummary, summaryCached, summaryRemoved } from "./wikiCacheSlice";
 
-async function refreshSummary({ municipalityCode, wikiTitle }, { dispatch, extra: { wikipedia, clock } }) {
+// Wikimedia allows as few as 10 requests a minute.
+export const SUMMARY_MAX_AGE_MS = 24 * 60 * 60 * 1000;
+
+function isSummaryFresh({ fetchedAt }, now) {
+  const ageMs = now.getTime() - Date.parse(fetchedAt);
+  return ageMs >= 0 && ageMs < SUMMARY_MAX_AGE_MS;
+}
+
+async function refreshSummary({ municipalityCode, wikiTitle }, { dispatch, getState, extra: { wikipedia, clock } }) {
+  const cachedSummary = selectCachedSummary(getState(), municipalityCode);
+  if (cachedSummary && isSummaryFresh(cachedSummary, clock.getNow())) {
+    return { data: { hasArticle: true } };
+  }
+
   let summary;
   try {
     summary = await wikipedia.fetchSummary(wikiTitle);

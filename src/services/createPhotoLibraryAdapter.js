@@ -8,10 +8,7 @@ import {
   Query,
   requestPermissionsAsync,
 } from "expo-media-library";
-import { CREATION_TIME_TOLERANCE_MS, findClosestAssetId } from "../photos/photoMetadata";
-
-// PhotoKit stores fractions of a millisecond and the library rounds them, so a time filter needs this margin.
-const ROUNDING_MARGIN_MS = 1;
+import { CREATION_TIME_TOLERANCE_MS, findClosestAssetId, ROUNDING_MARGIN_MS } from "../photos/photoMetadata";
 
 function parsePermission({ status, accessPrivileges }) {
   return accessPrivileges === "limited" ? "limited" : status;

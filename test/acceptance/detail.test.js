@@ -77,6 +77,16 @@ describe("date", () => {
     expect(screen.getByRole("button", { name: "13 October 2026" })).toBeDisabled();
   });
 
+  test("a later render leaves the open picker's value and maximumDate unchanged", async () => {
+    const { services } = await openDatePicker(null);
+    const { value, maximumDate } = screen.UNSAFE_getByType(services.DatePicker).props;
+
+    services.clock.setNow(maximumDate.getTime() + 1000);
+    fireEvent(screen.getByLabelText("Note"), "focus");
+
+    expect(screen.UNSAFE_getByType(services.DatePicker).props).toMatchObject({ value, maximumDate });
+  });
+
   test("Clear date makes the date unknown", async () => {
     const { pressButton, readStoredVisit } = await openDatePicker("2024-03-01");
 

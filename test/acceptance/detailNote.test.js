@@ -75,6 +75,24 @@ test("typing stops at 2,000 characters", async () => {
   expect(screen.getByText("2,000 / 2,000")).toBeOnTheScreen();
 });
 
+test("maxLength covers an imported note of 2,000 emoji, because iOS ignores a deletion above it", async () => {
+  const note = "🌧".repeat(MAX_NOTE_LENGTH);
+
+  await renderDetail({ visit: { note } });
+
+  expect(getNoteField()).toHaveProp("maxLength", note.length);
+});
+
+test("an imported note of 2,000 emoji can be shortened", async () => {
+  const shorterNote = "🌧".repeat(MAX_NOTE_LENGTH - 1);
+  const { readStoredVisit } = await renderDetail({ visit: { note: `${shorterNote}🌧` } });
+
+  fireEvent.changeText(getNoteField(), shorterNote);
+  fireEvent(getNoteField(), "blur");
+
+  expect((await readStoredVisit()).note).toBe(shorterNote);
+});
+
 describe("a synced edit", () => {
   test("replaces the text of a focused field that has no draft", async () => {
     const app = await renderDetail({ visit: { note: "Slate." } });
@@ -98,19 +116,6 @@ describe("a synced edit", () => {
     expect((await app.readStoredVisit()).note).toBe("Black slate houses. Rain.");
   });
 
-  test("is kept whole, with a message, when the draft no longer fits", async () => {
-    const syncedNote = "a".repeat(MAX_NOTE_LENGTH);
-    const app = await renderDetail();
-    const completePull = await startPull(app);
-    await app.user.type(getNoteField(), "Rain", { skipBlur: true });
-
-    await completePull({ note: syncedNote });
-    await advanceTime(NOTE_SAVE_DELAY_MS);
-
-    expect((await app.readStoredVisit()).note).toBe(syncedNote);
-    expect(screen.getByText(/your last words no longer fit/)).toBeOnTheScreen();
-  });
-
   test("that unmarks the visit does not discard a pending draft", async () => {
     const app = await renderDetail();
     const completePull = await startPull(app);
@@ -119,5 +124,45 @@ describe("a synced edit", () => {
     await completePull({ deleted: true });
 
     expect(await app.readStoredVisit()).toMatchObject({ deleted: false, note: "Rain" });
+  });
+});
+
+describe("a draft that is too long to merge with a synced note", () => {
+  const SYNCED_NOTE = "a".repeat(MAX_NOTE_LENGTH);
+
+  async function renderWithConflict(syncedFields) {
+    const app = await renderDetail();
+    const completePull = await startPull(app);
+    await app.user.type(getNoteField(), "Rain", { skipBlur: true });
+    await completePull({ note: SYNCED_NOTE, ...syncedFields });
+    return app;
+  }
+
+  test.each([
+    ["Keep what I typed", "Rain"],
+    ["Keep the saved note", SYNCED_NOTE],
+  ])("is resolved by %s", async (buttonName, expectedNote) => {
+    const { pressButton } = await renderWithConflict();
+    await advanceTime(NOTE_SAVE_DELAY_MS);
+
+    await pressButton(buttonName);
+
+    expect(getNoteField()).toHaveDisplayValue(expectedNote);
+  });
+
+  test("is still offered, beside the synced note, after the app is terminated in the background", async () => {
+    const { setAppState, relaunchApp } = await renderWithConflict();
+    await setAppState("background");
+
+    await relaunchApp();
+
+    expect(screen.getByText("Rain")).toBeOnTheScreen();
+    expect(screen.getByText(SYNCED_NOTE)).toBeOnTheScreen();
+  });
+
+  test("becomes the note if the other device also unmarked the visit", async () => {
+    const { readStoredVisit } = await renderWithConflict({ deleted: true });
+
+    expect(await readStoredVisit()).toMatchObject({ deleted: false, note: "Rain" });
   });
 });

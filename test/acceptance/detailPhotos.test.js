@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { UNDO_DURATION_MS } from "../../components/toasts";
 import { PATONES_ASSETS, PATONES_PHOTOS } from "../../dev/buildDetailScenario";
 import { COPY_CLEANUP_DELAY_MS } from "../../src/redux/startPhotoCopyCleanup";
+import { fireImageError } from "../helpers/imageEvents";
 import { advanceTime } from "../helpers/renderApp";
 import { renderDetail } from "../helpers/renderDetail";
 
@@ -130,6 +131,16 @@ describe("suggestions", () => {
     expect(photos[1]).toMatchObject({ assetId: PATONES_ASSETS[1].id, thumbPath });
   });
 
+  test("omit an asset that fails to load", async () => {
+    await renderDetail();
+    const [suggestion] = getSuggestions();
+    const name = suggestion.props.accessibilityLabel;
+
+    fireImageError(within(suggestion).getByTestId("thumbnail-image"));
+
+    expect(screen.queryByRole("button", { name })).toBeNull();
+  });
+
   test("offer the photo scan when there is no index", async () => {
     const { pressButton } = await renderDetail({ hasIndex: false });
 
@@ -166,6 +177,32 @@ describe("suggestions", () => {
 });
 
 describe("a photo deleted from the library", () => {
+  const DELETED_PHOTO_OPTIONS = { visit: { photos: [FIRST_PHOTO] }, photoLibrary: { assets: [] } };
+
+  test("shows its copy after Keep copy, also after a relaunch", async () => {
+    const { pressButton, relaunchApp } = await renderDetail(DELETED_PHOTO_OPTIONS);
+    await pressButton(/^Keep copy of photo 1/);
+
+    await relaunchApp();
+
+    expect(screen.getByRole("button", { name: "Photo 1 of 1" })).toBeOnTheScreen();
+  });
+
+  test("can be kept from the viewer", async () => {
+    const { pressButton } = await renderDetail({ ...DELETED_PHOTO_OPTIONS, viewedPhotoId: FIRST_PHOTO.id });
+
+    await pressButton("Keep copy");
+
+    expect(screen.getByTestId("viewer-image")).toBeOnTheScreen();
+  });
+
+  test("offers only Remove when its copy is missing too", async () => {
+    await renderDetail({ ...DELETED_PHOTO_OPTIONS, photoFiles: { missingPaths: [FIRST_PHOTO.thumbPath] } });
+
+    expect(screen.getByRole("button", { name: "Remove" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^Keep copy/ })).toBeNull();
+  });
+
   test("becomes a placeholder on returning to the app", async () => {
     const { services, setAppState } = await renderDetail({ visit: { photos: [FIRST_PHOTO] } });
 
@@ -176,8 +213,7 @@ describe("a photo deleted from the library", () => {
   });
 
   test("loses its copy after Remove, once Undo has passed", async () => {
-    const options = { visit: { photos: [FIRST_PHOTO] }, photoLibrary: { assets: [] } };
-    const { services, pressButton } = await renderDetail(options);
+    const { services, pressButton } = await renderDetail(DELETED_PHOTO_OPTIONS);
     await pressButton("Remove");
 
     await advanceTime(UNDO_DURATION_MS);

@@ -79,6 +79,29 @@ describe("permission", () => {
     expect(screen.getByText("Only the photos you allowed are scanned")).toBeOnTheScreen();
   });
 
+  test("returning from Settings with full access scans the other photos", async () => {
+    const { user, services } = await renderScannedApp(ASSETS, LIMITED_ACCESS);
+    await pressScanButton(user, "Open Settings");
+
+    services.photoLibrary.setPermission("granted");
+    await act(async () => services.appLifecycle.setState("active"));
+    await advanceTime(SCAN_DURATION_MS);
+
+    expect(getCandidate(/^Toledo/)).toBeChecked();
+  });
+
+  test("a library change after a cancelled limited picker and an import leaves Undo available", async () => {
+    const { user, services } = await renderScannedApp(ASSETS, LIMITED_ACCESS);
+    jest.spyOn(services.photoLibrary, "presentLimitedPicker").mockResolvedValue();
+    await pressScanButton(user, "Choose more photos");
+    await pressScanButton(user, "Import 1 visit");
+
+    await act(async () => services.photoLibrary.deleteAsset(ASSETS[1].id));
+    await advanceTime(SCAN_DURATION_MS);
+
+    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+  });
+
   test("choosing more photos scans them and keeps the choices made so far", async () => {
     const { user } = await renderScannedApp(ASSETS, LIMITED_ACCESS);
     await user.press(getCandidate(/^Cuenca/));

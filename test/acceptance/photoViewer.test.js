@@ -1,6 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { PATONES_PHOTOS } from "../../dev/buildDetailScenario";
+import { IMAGE_LOAD_TIMEOUT_MS } from "../../src/features/detail/viewer/PhotoPage";
 import { getLivePhotos } from "../../src/visits/visitRecord";
+import { fireImageError, fireImageLoad } from "../helpers/imageEvents";
+import { advanceTime } from "../helpers/renderApp";
 import { renderDetail } from "../helpers/renderDetail";
 
 const [FIRST_ID, SECOND_ID, THIRD_ID] = PATONES_PHOTOS.map(({ id }) => id);
@@ -59,4 +63,69 @@ test.each(["Close", "Remove"])("%s on the only photo returns to Detail", async (
   await pressButton(buttonName);
 
   expect(screen.getByRole("button", { name: "Add photo" })).toBeOnTheScreen();
+});
+
+describe("a slow vertical drag", () => {
+  const STEP_DURATION_MS = 500;
+
+  async function dragPhoto(translationY) {
+    const start = {
+      absoluteX: 0,
+      absoluteY: 0,
+      translationX: 0,
+      translationY: 0,
+      velocityX: 0,
+      velocityY: translationY,
+    };
+    const end = { ...start, absoluteY: translationY, translationY, velocityY: 0 };
+    for (const [callbackName, event] of Object.entries({ onStart: start, onUpdate: end, onEnd: end })) {
+      getByGestureTestId("pan").handlers[callbackName](event);
+      await advanceTime(STEP_DURATION_MS);
+    }
+  }
+
+  test("of 200 pt downward returns to Detail", async () => {
+    await openPhoto(1, 1);
+
+    await dragPhoto(200);
+
+    expect(screen.getByRole("button", { name: "Add photo" })).toBeOnTheScreen();
+  });
+
+  test.each([40, -200])("of %d pt leaves the viewer open", async (translationY) => {
+    await openPhoto(1, 1);
+
+    await dragPhoto(translationY);
+
+    expect(screen.getByRole("button", { name: "Close" })).toBeOnTheScreen();
+  });
+});
+
+describe("the load failure message", () => {
+  const MESSAGE = "This photo couldn’t be loaded";
+
+  test("follows an image error", async () => {
+    await openPhoto(1, 1);
+
+    fireImageError(screen.getByTestId("viewer-image"));
+
+    expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
+  });
+
+  test("follows a timeout when the image emits no event", async () => {
+    await openPhoto(1, 1);
+
+    await advanceTime(IMAGE_LOAD_TIMEOUT_MS);
+
+    expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
+  });
+
+  test("disappears when the image loads after the timeout", async () => {
+    await openPhoto(1, 1);
+    await advanceTime(IMAGE_LOAD_TIMEOUT_MS);
+
+    fireImageLoad(screen.getByTestId("viewer-image"));
+
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+  });
 });

@@ -1,8 +1,11 @@
 import { screen } from "@testing-library/react-native";
+import { SUMMARY_MAX_AGE_MS } from "../../src/redux/wikipediaApi";
+import { fireImageError } from "../helpers/imageEvents";
 import { renderDetail } from "../helpers/renderDetail";
 
 const FETCHED_EXTRACT = /^Patones ocupa un rincón/;
 const NO_ARTICLE_MESSAGE = "There is no article about this place.";
+const IMAGE_LABEL = "Picture from the article about Patones";
 const CACHED_SUMMARY = {
   extract: "Un pueblo de pizarra.",
   thumbnailUrl: null,
@@ -10,14 +13,42 @@ const CACHED_SUMMARY = {
   fetchedAt: "2026-09-20T12:00:00.000Z",
 };
 
+function advanceClock({ clock }, durationMs) {
+  clock.setNow(clock.getNow().getTime() + durationMs);
+}
+
 test("offline with no cached summary, the section reads Not available offline", async () => {
   await renderDetail({ wikipedia: { response: "offline" } });
 
   expect(await screen.findByText("Not available offline")).toBeOnTheScreen();
 });
 
-test("offline after a relaunch, the message comes with the summary fetched earlier", async () => {
+test.each([
+  ["a fresh cache entry makes no request", SUMMARY_MAX_AGE_MS - 1, 1],
+  ["an expired cache entry is requested again", SUMMARY_MAX_AGE_MS, 2],
+  ["a cache entry stamped in the future is requested again", -SUMMARY_MAX_AGE_MS, 2],
+])("%s", async (description, ageMs, expectedRequestCount) => {
   const { services, relaunchApp } = await renderDetail();
+  advanceClock(services, ageMs);
+
+  await relaunchApp();
+
+  expect(screen.getByText(FETCHED_EXTRACT)).toBeOnTheScreen();
+  expect(services.wikipedia.requestedTitles).toHaveLength(expectedRequestCount);
+});
+
+test("an image that fails to load is hidden, and the summary stays", async () => {
+  await renderDetail({ visit: null });
+
+  fireImageError(screen.getByLabelText(IMAGE_LABEL));
+
+  expect(screen.queryByLabelText(IMAGE_LABEL)).toBeNull();
+  expect(screen.getByText(FETCHED_EXTRACT)).toBeOnTheScreen();
+});
+
+test("offline with an expired cache entry, the message comes with the summary fetched earlier", async () => {
+  const { services, relaunchApp } = await renderDetail();
+  advanceClock(services, SUMMARY_MAX_AGE_MS);
   services.wikipedia.setResponse("offline");
 
   await relaunchApp();

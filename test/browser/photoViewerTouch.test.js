@@ -33,3 +33,12 @@ test("a pinch enlarges the photo", async () => {
     .evaluateAll((images) => images.map((image) => image.getBoundingClientRect().width));
   expect(Math.max(...widths)).toBeGreaterThan(1.5 * SCREEN_WIDTH);
 });
+
+test("a drag downward returns to Detail", async () => {
+  const { page, touch } = await openSecondPhoto();
+
+  await touch.pan(SCREEN_CENTER, { x: 0, y: 250 });
+
+  await page.getByText("Photo 2 of 5").waitFor({ state: "detached" });
+  expect(await page.getByRole("heading", { name: "Patones" }).isVisible()).toBe(true);
+});

@@ -10,10 +10,12 @@ import { RowDivider } from "../../../components/RowDivider";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { useAppTheme } from "../../../components/theme";
 import { useServices } from "../../context/ServicesContext";
+import { selectConflictingDraft } from "../../redux/noteConflictsSlice";
 import { markVisit, unmarkVisit } from "../../redux/visitActions";
 import { selectVisit } from "../../redux/visitSelectors";
 import { DetailHeader } from "./DetailHeader";
 import { FactTiles } from "./FactTiles";
+import { NoteConflict } from "./note/NoteConflict";
 import { NoteField } from "./note/NoteField";
 import { PhotosSection } from "./photos/PhotosSection";
 import { ProvinceLink } from "./ProvinceLink";
@@ -36,6 +38,7 @@ export function MunicipalityDetail({ municipality }) {
   const dispatch = useDispatch();
   const dispatchWithUndo = useUndoableDispatch();
   const visit = useSelector((state) => selectVisit(state, municipalityCode));
+  const conflictingDraft = useSelector((state) => selectConflictingDraft(state, municipalityCode));
   const noteFieldRef = useRef(null);
   const [editingTitle, setEditingTitle] = useState(null);
   const [isNameCovered, setIsNameCovered] = useState(false);
@@ -57,7 +60,7 @@ export function MunicipalityDetail({ municipality }) {
 
   function handleUnmark() {
     // Undo restores the stored note, so a pending draft is saved first.
-    noteFieldRef.current.saveDraft();
+    noteFieldRef.current?.saveDraft();
     dispatchWithUndo(unmarkVisit(municipalityCode), t("detail.unmark.done", { name }));
     navigation.goBack();
   }
@@ -75,7 +78,11 @@ export function MunicipalityDetail({ municipality }) {
             <Card isPadded={false}>
               <VisitDateField visit={visit} />
               <RowDivider />
-              <NoteField ref={noteFieldRef} visit={visit} onEditingTitleChange={setEditingTitle} />
+              {conflictingDraft ? (
+                <NoteConflict visit={visit} draftNote={conflictingDraft} />
+              ) : (
+                <NoteField ref={noteFieldRef} visit={visit} onEditingTitleChange={setEditingTitle} />
+              )}
             </Card>
             <PhotosSection municipalityCode={municipalityCode} />
           </>

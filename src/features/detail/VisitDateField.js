@@ -20,7 +20,8 @@ function DateEditor({ visit: { municipalityCode, date }, onClose }) {
   const dispatch = useDispatch();
   const dispatchWithUndo = useUndoableDispatch();
 
-  const now = clock.getNow();
+  // Read once: the native picker reapplies a changed value or maximumDate, which can reset the month on display.
+  const [now] = useState(() => clock.getNow());
   const pickerValue = date ? parseVisitDate(date) : now;
   const pickerDate = formatCalendarDate(pickerValue);
 

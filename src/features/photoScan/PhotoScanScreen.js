@@ -12,7 +12,7 @@ import { usePhotoScan } from "./usePhotoScan";
 export function PhotoScanScreen({ navigation }) {
   const { t } = useTranslation();
   const { links } = useServices();
-  const { scan, isLimited, startScan, cancelScan, chooseMorePhotos } = usePhotoScan();
+  const { scan, isLimited, startScan, cancelScan } = usePhotoScan();
   const selection = useCandidateSelection();
 
   switch (scan.status) {
@@ -57,7 +57,7 @@ export function PhotoScanScreen({ navigation }) {
           result={scan.result}
           candidates={scan.candidates}
           selection={selection}
-          notice={isLimited ? <LimitedAccessNotice onChooseMore={chooseMorePhotos} /> : null}
+          notice={isLimited ? <LimitedAccessNotice onAccessChange={startScan} /> : null}
           onDone={() => navigation.goBack()}
         />
       );

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useStore } from "react-redux";
 import { useServices } from "../../context/ServicesContext";
 import { useAppStateChange } from "../../context/useAppStateChange";
@@ -21,7 +21,6 @@ export function usePhotoScan() {
   const store = useStore();
   const [scan, setScan] = useState({ status: "idle" });
   const [isLimited, setIsLimited] = useState(false);
-  const [isChoosingPhotos, setIsChoosingPhotos] = useState(false);
   const controllerRef = useRef(null);
 
   async function runScan(signal) {
@@ -52,7 +51,6 @@ export function usePhotoScan() {
       return;
     }
     controllerRef.current = new AbortController();
-    setIsChoosingPhotos(false);
     setScan(await runScan(controllerRef.current.signal).catch(() => ({ status: "failed" })));
     controllerRef.current = null;
   }
@@ -61,19 +59,7 @@ export function usePhotoScan() {
     controllerRef.current?.abort();
   }
 
-  function chooseMorePhotos() {
-    setIsChoosingPhotos(true);
-    photoLibrary.presentLimitedPicker();
-  }
-
   useEffect(() => () => controllerRef.current?.abort(), []);
-
-  // The limited picker reports no result. The library's change event is the only sign of a new selection.
-  const handleSelectionChange = useEffectEvent(startScan);
-  useEffect(
-    () => (isChoosingPhotos ? photoLibrary.subscribe(() => handleSelectionChange()) : undefined),
-    [isChoosingPhotos, photoLibrary],
-  );
 
   useAppStateChange(async (appState) => {
     if (appState === "active" && scan.status === "denied" && (await photoLibrary.getPermission()) !== "denied") {
@@ -81,5 +67,5 @@ export function usePhotoScan() {
     }
   });
 
-  return { scan, isLimited, startScan, cancelScan, chooseMorePhotos };
+  return { scan, isLimited, startScan, cancelScan };
 }

@@ -21,7 +21,13 @@ export const detail = {
     remaining_one: "{{count, integer}} character left",
     remaining_other: "{{count, integer}} characters left",
     merged: "This note also changed on another device. Both edits were kept.",
-    mergeTooLong: "This note changed on another device, and your last words no longer fit.",
+    conflict: {
+      toast: "This note also changed on another device. Both versions are kept until you choose one.",
+      title: "Which note do you want to keep?",
+      message: "It also changed on another device, and together they exceed {{limit, integer}} characters.",
+      draft: { title: "What you typed", keep: "Keep what I typed" },
+      stored: { title: "Saved note", keep: "Keep the saved note" },
+    },
   },
   unmark: {
     action: "Unmark",
@@ -39,12 +45,15 @@ export const detail = {
     alreadyAttached: "That photo is already here",
     remove: "Remove",
     removed: "Photo removed",
+    keepCopy: "Keep copy",
+    keepCopyOfPhoto: "Keep copy of photo {{position, integer}}",
+    keepCopyHint: "A photo was deleted or hidden in your library, but Lindes still has a smaller copy.",
     makeFirst: "Make first",
     isFirst: "First photo",
     deleted: {
       label: "Deleted",
       title: "Deleted from your library",
-      message: "Recover it from Recently Deleted in Photos to see it again, or remove it from this visit.",
+      message: "It may still be in Recently Deleted or Hidden in Photos.",
     },
     notOnDevice: {
       label: "Not on this device",

@@ -21,7 +21,13 @@ export const detail = {
     remaining_one: "Queda {{count, integer}} carácter",
     remaining_other: "Quedan {{count, integer}} caracteres",
     merged: "Esta nota también ha cambiado en otro dispositivo. Se han conservado los dos cambios.",
-    mergeTooLong: "Esta nota ha cambiado en otro dispositivo y tus últimas palabras ya no caben.",
+    conflict: {
+      toast: "Esta nota también ha cambiado en otro dispositivo. Se guardan las dos versiones hasta que elijas una.",
+      title: "¿Qué nota quieres conservar?",
+      message: "También ha cambiado en otro dispositivo, y juntas superan los {{limit, integer}} caracteres.",
+      draft: { title: "Lo que has escrito", keep: "Conservar lo que he escrito" },
+      stored: { title: "Nota guardada", keep: "Conservar la nota guardada" },
+    },
   },
   unmark: {
     action: "Desmarcar",
@@ -39,12 +45,15 @@ export const detail = {
     alreadyAttached: "Esa foto ya está aquí",
     remove: "Quitar",
     removed: "Se ha quitado la foto",
+    keepCopy: "Conservar copia",
+    keepCopyOfPhoto: "Conservar la copia de la foto {{position, integer}}",
+    keepCopyHint: "Se ha eliminado u ocultado una foto en tu fototeca, pero Lindes aún tiene una copia reducida.",
     makeFirst: "Poner la primera",
     isFirst: "Primera foto",
     deleted: {
       label: "Eliminada",
       title: "Eliminada de tu fototeca",
-      message: "Recupérala en Eliminado, dentro de Fotos, para volver a verla, o quítala de esta visita.",
+      message: "Puede que siga en Eliminado o en Oculto, dentro de Fotos.",
     },
     notOnDevice: {
       label: "No está en este dispositivo",

@@ -36,8 +36,9 @@ async function resolveWithLibrary({ photoFiles, photoLibrary }, photo) {
   if (permission !== "granted" || (copySource.uri && !photo.assetId)) {
     return copySource;
   }
-  const wasOnDevice = Boolean(photo.thumbPath || photo.localAssetId);
-  return { uri: null, status: wasOnDevice ? "deleted" : "notOnDevice" };
+  // With no asset id, another device still shows its copy, which Remove on this device would delete.
+  const isDeleted = Boolean(photo.thumbPath || (photo.assetId && photo.localAssetId));
+  return { uri: null, status: isDeleted ? "deleted" : "notOnDevice" };
 }
 
 /** Resolves to the photo's source, with localAssetId if this device's library holds it. Never prompts or rejects. */

@@ -70,6 +70,12 @@ describe("a photo from another device", () => {
     expect((await resolvePhotoSource(createServices({ assets: [] }), REMOTE_PHOTO)).status).toBe("notOnDevice");
   });
 
+  test("is not reported as deleted once the other device has kept its copy", async () => {
+    const keptPhoto = { ...REMOTE_PHOTO, assetId: null, localAssetId: ASSET.id };
+
+    expect((await resolvePhotoSource(createServices({ assets: [] }), keptPhoto)).status).toBe("notOnDevice");
+  });
+
   test("does not match an undated asset when it has no capture time", async () => {
     const services = createServices({ assets: [{ ...ASSET, creationTime: null }] });
 

@@ -1,4 +1,5 @@
 import { completionsSlice } from "../completionsSlice";
+import { noteConflictsSlice } from "../noteConflictsSlice";
 import { recentSearchesSlice } from "../recentSearchesSlice";
 import { settingsSlice } from "../settingsSlice";
 import { syncSlice } from "../syncSlice";
@@ -6,7 +7,7 @@ import { visitsSlice } from "../visitsSlice";
 import { wikiCacheSlice } from "../wikiCacheSlice";
 
 /** The app does not open while one of these is unreadable. */
-export const DURABLE_SLICES = [visitsSlice, settingsSlice, syncSlice];
+export const DURABLE_SLICES = [visitsSlice, settingsSlice, syncSlice, noteConflictsSlice];
 
 /** The app refills these by itself, so an unreadable one starts from its initial state. */
 export const DISPOSABLE_SLICES = [completionsSlice, recentSearchesSlice, wikiCacheSlice];

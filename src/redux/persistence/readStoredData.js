@@ -17,6 +17,7 @@ const STATE_SCHEMAS = {
     lastScanAt: string().nullable(),
   }),
   sync: object({ lastSyncedAt: string().nullable(), isFileRemovalPending: boolean() }),
+  noteConflicts: object({ drafts: object() }),
   completions: object({ records: object() }),
   recentSearches: object({ places: array(object().required()) }),
   wikiCache: object({ entries: object() }),

@@ -20,7 +20,7 @@ export function NoteField({ ref, visit, onEditingTitleChange }) {
   const { note, changeDraft, saveDraft } = useNoteDraft(visit);
   const [isFocused, setIsFocused] = useState(false);
 
-  const remainingCount = MAX_NOTE_LENGTH - note.length;
+  const remainingCount = Math.max(MAX_NOTE_LENGTH - note.length, 0);
   const isNearLimit = remainingCount <= WARNING_REMAINING_COUNT;
   const editingTitle = isNearLimit ? t("detail.note.remaining", { count: remainingCount }) : t("detail.note.label");
 
@@ -47,7 +47,8 @@ export function NoteField({ ref, visit, onEditingTitleChange }) {
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.primary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        maxLength={MAX_NOTE_LENGTH}
+        // An imported note with emoji can exceed the limit in UTF-16 units, and iOS ignores a deletion above maxLength.
+        maxLength={Math.max(MAX_NOTE_LENGTH, note.length)}
         value={note}
         onChangeText={changeDraft}
         onFocus={() => setIsFocused(true)}

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import { showErrorToast, showToast } from "../../../../components/toasts";
+import { showToast } from "../../../../components/toasts";
 import { useAppStateChange } from "../../../context/useAppStateChange";
-import { saveNoteDraft } from "./saveNoteDraft";
+import { saveNoteDraft } from "./noteActions";
 
 export const NOTE_SAVE_DELAY_MS = 1500;
 
@@ -29,8 +29,8 @@ export function useNoteDraft({ municipalityCode, note: storedNote }) {
     setDraftNote(null);
     if (outcome === "merged") {
       showToast(t("detail.note.merged"));
-    } else if (outcome === "mergeTooLong") {
-      showErrorToast(t("detail.note.mergeTooLong"));
+    } else if (outcome === "conflict") {
+      showToast(t("detail.note.conflict.toast"));
     }
   }, [dispatch, t]);
 

@@ -11,6 +11,7 @@ import { useContentStyle } from "../../../../components/useContentStyle";
 import { selectVisitPhotos } from "../../../redux/visitSelectors";
 import { MAX_PHOTO_COUNT } from "../../../visits/limits";
 import { AttachedPhotoTile } from "./AttachedPhotoTile";
+import { KeepCopyNotice } from "./KeepCopyNotice";
 import { PhotoSuggestions } from "./PhotoSuggestions";
 import { TileButton } from "./TileButton";
 import { usePhotoAttachment } from "./usePhotoAttachment";
@@ -109,6 +110,9 @@ export function PhotosSection({ municipalityCode }) {
           style={isLastRowFull ? styles.fullWidthTile : { width: tileSize, minHeight: tileSize }}
         />
       </View>
+      {photos.map((photo, index) => (
+        <KeepCopyNotice key={photo.id} municipalityCode={municipalityCode} photo={photo} position={index + 1} />
+      ))}
       <PhotoSuggestions
         municipalityCode={municipalityCode}
         excludedPhotos={[...photos, ...pendingSources]}

@@ -4,8 +4,10 @@ import { View } from "react-native";
 import { Gallery } from "react-native-zoom-toolkit";
 import { useDispatch } from "react-redux";
 import { movePhotoToFront } from "../../../redux/photoActions";
+import { useKeepPhotoCopy } from "../photos/useKeepPhotoCopy";
 import { useRemovePhoto } from "../photos/useRemovePhoto";
 import { PhotoPage } from "./PhotoPage";
+import { usePullToClose } from "./usePullToClose";
 import { ViewerBottomBar, ViewerTopBar } from "./ViewerControls";
 
 const PAGE_GAP = 24;
@@ -15,6 +17,7 @@ const MAX_ZOOM_SCALE = 4;
 export function PhotoGallery({ municipalityCode, photos, initialPhotoId, onClose }) {
   const dispatch = useDispatch();
   const removePhoto = useRemovePhoto(municipalityCode);
+  const handleVerticalPull = usePullToClose(onClose);
   const galleryRef = useRef(null);
   const [activePhotoId, setActivePhotoId] = useState(initialPhotoId);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
@@ -22,6 +25,7 @@ export function PhotoGallery({ municipalityCode, photos, initialPhotoId, onClose
   const photoIds = photos.map(({ id }) => id);
   const activeIndex = Math.max(photoIds.indexOf(activePhotoId), 0);
   const activePhoto = photos[activeIndex];
+  const { canKeepCopy, keepCopy } = useKeepPhotoCopy(municipalityCode, activePhoto);
 
   function removeActivePhoto() {
     setActivePhotoId(photoIds[activeIndex + 1] ?? photoIds[activeIndex - 1]);
@@ -47,7 +51,7 @@ export function PhotoGallery({ municipalityCode, photos, initialPhotoId, onClose
         maxScale={MAX_ZOOM_SCALE}
         onIndexChange={(index) => setActivePhotoId(photoIds[index])}
         onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
-        onSwipe={(direction) => direction === "down" && onClose()}
+        onVerticalPull={handleVerticalPull}
       />
       {areControlsVisible && (
         <>
@@ -60,6 +64,8 @@ export function PhotoGallery({ municipalityCode, photos, initialPhotoId, onClose
           />
           <ViewerBottomBar
             isFirst={activeIndex === 0}
+            canKeepCopy={canKeepCopy}
+            onKeepCopy={keepCopy}
             onMakeFirst={() => dispatch(movePhotoToFront({ municipalityCode, photoId: activePhoto.id }))}
             onRemove={removeActivePhoto}
           />

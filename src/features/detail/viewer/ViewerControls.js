@@ -42,20 +42,30 @@ export function ViewerTopBar({ photo, index, photoCount, onIndexChange, onClose 
   );
 }
 
-export function ViewerBottomBar({ isFirst, onMakeFirst, onRemove }) {
+export function ViewerBottomBar({ isFirst, canKeepCopy, onKeepCopy, onMakeFirst, onRemove }) {
   const { t } = useTranslation();
   const contentStyle = useContentStyle({ maxWidth: MAX_ACTIONS_WIDTH });
   return (
     <View style={[styles.bar, styles.bottomBar, contentStyle]}>
-      <AppButton
-        isCompact
-        variant="neutral"
-        icon={isFirst ? "star" : "star-outline"}
-        label={isFirst ? t("detail.photos.isFirst") : t("detail.photos.makeFirst")}
-        disabled={isFirst}
-        onPress={onMakeFirst}
-        style={styles.action}
-      />
+      {canKeepCopy ? (
+        <AppButton
+          isCompact
+          icon="image-check-outline"
+          label={t("detail.photos.keepCopy")}
+          onPress={onKeepCopy}
+          style={styles.action}
+        />
+      ) : (
+        <AppButton
+          isCompact
+          variant="neutral"
+          icon={isFirst ? "star" : "star-outline"}
+          label={isFirst ? t("detail.photos.isFirst") : t("detail.photos.makeFirst")}
+          disabled={isFirst}
+          onPress={onMakeFirst}
+          style={styles.action}
+        />
+      )}
       <AppButton
         isCompact
         variant="dangerText"
