@@ -56,13 +56,16 @@ describe("the image", () => {
     expect(new Set(texts.map((text) => text.props.allowFontScaling))).toEqual(new Set([false]));
   });
 
-  test.each([
-    { scale: 2, expectedWidth: 540 },
-    { scale: 3, expectedWidth: 360 },
-  ])("is laid out 1,080 px wide at a device scale of $scale", async ({ scale, expectedWidth }) => {
+  test.each([2, 3])("has the same layout at a device scale of %d", async (scale) => {
     await renderShare({ window: { width: 375, scale } });
 
-    expect(getImage()).toHaveStyle({ width: expectedWidth });
+    expect(getImage()).toHaveStyle({ width: 540, height: 675 });
+  });
+
+  test("of the other territories does not call them municipalities", async () => {
+    await renderShare({ routes: [{ name: "Share", params: { provinceCode: "54" } }] });
+
+    expect(within(getImage()).getByText("0 of 7 territories")).toBeOnTheScreen();
   });
 
   test("of the country includes the Canaries", async () => {

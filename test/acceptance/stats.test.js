@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { buildVisit } from "../../dev/sampleVisits";
 import { setDeviceTimeZone } from "../helpers/deviceTimeZone";
 import { renderApp } from "../helpers/renderApp";
+import { testDataset } from "../helpers/testDataset";
 
 const TOLEDO_CODE = "45168";
 const CEUTA_CODE = "51001";
@@ -51,9 +52,19 @@ test("with no visits, Stats leads to the photo scan", async () => {
 });
 
 test("the summary counts started and complete provinces", async () => {
-  await renderStats();
+  const cadizVisits = testDataset
+    .getProvinceMunicipalities("11")
+    .map(({ code }) => buildVisit({ municipalityCode: code }));
+
+  await renderStats({ storedState: { visits: [MARCH_VISIT, ...cadizVisits] } });
 
   expect(screen.getByText("2 provinces started · 1 complete")).toBeOnTheScreen();
+});
+
+test("the summary does not count Ceuta as a province", async () => {
+  await renderStats({ storedState: { visits: [MARCH_VISIT, buildVisit({ municipalityCode: CEUTA_CODE })] } });
+
+  expect(screen.getByText("1 province started")).toBeOnTheScreen();
 });
 
 test("on an iPad, Stats also lists the latest visits", async () => {

@@ -1,18 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { radius, useAppTheme } from "../../../components/theme";
 import { useFormatters } from "../../i18n/useFormatters";
-import { IMAGE_ASPECT_RATIO, IMAGE_SIZE, ShareImage } from "./ShareImage";
+import { IMAGE_ASPECT_RATIO, LAYOUT_WIDTH, ShareImage } from "./ShareImage";
 
-/**
- * Shows the image at `width`. The image itself is laid out with one device pixel per exported pixel and then scaled,
- * because a capture of a smaller view would be an enlarged bitmap. Only the preview has rounded corners.
- */
+/** Shows the image scaled to `width`. The scale and the rounded corners are outside the captured view. */
 export function SharePreview({ imageRef, scope, imageColors, width }) {
   const { t } = useTranslation();
   const { colors, floatingShadow } = useAppTheme();
   const { formatPercentage } = useFormatters();
-  const imageWidth = IMAGE_SIZE.pixelWidth / useWindowDimensions().scale;
   return (
     <View
       accessible
@@ -21,8 +17,8 @@ export function SharePreview({ imageRef, scope, imageColors, width }) {
       style={[styles.frame, { borderColor: colors.border, boxShadow: floatingShadow }]}
     >
       <View style={[styles.clip, { width, height: width / IMAGE_ASPECT_RATIO }]}>
-        <View style={{ width: imageWidth, transform: [{ scale: width / imageWidth }] }}>
-          <ShareImage ref={imageRef} scope={scope} colors={imageColors} width={imageWidth} />
+        <View style={{ width: LAYOUT_WIDTH, transform: [{ scale: width / LAYOUT_WIDTH }] }}>
+          <ShareImage ref={imageRef} scope={scope} colors={imageColors} />
         </View>
       </View>
     </View>

@@ -2,6 +2,7 @@ export const share = {
   country: "Spain",
   total_one: "of {{count, integer}} municipality",
   total_other: "of {{count, integer}} municipalities",
+  territoryTotal: "of {{count, integer}} territories",
   previewLabel: "Map of {{name}}: {{visitedCount, integer}} of {{totalCount, integer}} visited, {{percentage}}",
   light: "Light",
   dark: "Dark",

@@ -2,6 +2,7 @@ export const share = {
   country: "España",
   total_one: "de {{count, integer}} municipio",
   total_other: "de {{count, integer}} municipios",
+  territoryTotal: "de {{count, integer}} territorios",
   previewLabel: "Mapa de {{name}}: {{visitedCount, integer}} de {{totalCount, integer}} visitados, {{percentage}}",
   light: "Claro",
   dark: "Oscuro",

@@ -1,6 +1,6 @@
 export const stats = {
   visited: "Visitados",
-  complete: "Completa",
+  complete: "Al completo",
   progressLabel: "{{visitedCount, integer}} de {{totalCount, integer}} visitados, {{percentage}}",
   provincesStarted_one: "{{count, integer}} provincia empezada",
   provincesStarted_other: "{{count, integer}} provincias empezadas",

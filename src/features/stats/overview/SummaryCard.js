@@ -8,6 +8,7 @@ import { RowDivider } from "../../../../components/RowDivider";
 import { spacing } from "../../../../components/theme";
 import { useDataset } from "../../../context/ServicesContext";
 import { useDatasetSelector } from "../../../context/useDatasetSelector";
+import { getProvinceKind } from "../../../geo/getProvinceKind";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { selectProgress, selectProvinceProgress, selectVisitedCodes } from "../../../redux/progressSelectors";
 import { useProgressText } from "../useProgressText";
@@ -15,8 +16,9 @@ import { calculateCoverage } from "./calculateCoverage";
 
 function useProvinceSummary() {
   const { t } = useTranslation();
-  // The group of territories without a community is not a province.
-  const provinceProgress = useDatasetSelector(selectProvinceProgress).filter(({ province }) => province.communityCode);
+  const provinceProgress = useDatasetSelector(selectProvinceProgress).filter(
+    ({ province }) => getProvinceKind(province.code) === "province",
+  );
   const startedCount = provinceProgress.filter((progress) => progress.visitedCount > 0).length;
   const completeCount = provinceProgress.filter((progress) => progress.isComplete).length;
   if (startedCount === 0) return t("stats.noProvincesStarted");
