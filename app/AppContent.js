@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import { useMemo } from "react";
-import { Portal } from "react-native-paper";
 import { useSelector } from "react-redux";
+import { DialogHost } from "../components/DialogHost";
 import { useAppTheme } from "../components/theme";
 import { useServices } from "../src/context/ServicesContext";
 import { CelebrationOverlay } from "../src/features/celebration/CelebrationOverlay";
@@ -28,7 +28,7 @@ export function AppContent({ initialNavigationState }) {
   useMapLink(navigationRef);
   return (
     // This host is below the store's provider, so a dialog's content can read the store.
-    <Portal.Host>
+    <DialogHost>
       <NavigationContainer
         ref={navigationRef}
         theme={navigationTheme}
@@ -39,6 +39,6 @@ export function AppContent({ initialNavigationState }) {
       </NavigationContainer>
       {hasWriteFailed && <WriteFailureBanner />}
       <CelebrationOverlay onShare={(provinceCode) => navigationRef.navigate("Share", { provinceCode })} />
-    </Portal.Host>
+    </DialogHost>
   );
 }

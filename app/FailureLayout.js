@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DialogHost } from "../components/DialogHost";
 import { MessageState } from "../components/MessageState";
 import { ScreenScrollView } from "../components/ScreenScrollView";
 import { useServices } from "../src/context/ServicesContext";
@@ -12,8 +13,10 @@ export function FailureLayout(messageProps) {
     splashScreen.hide();
   }, [splashScreen]);
   return (
-    <ScreenScrollView isCentered style={{ marginTop: top }}>
-      <MessageState tone="warning" {...messageProps} />
-    </ScreenScrollView>
+    <DialogHost>
+      <ScreenScrollView isCentered style={{ marginTop: top }}>
+        <MessageState tone="warning" {...messageProps} />
+      </ScreenScrollView>
+    </DialogHost>
   );
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
-import { Modal, Portal } from "react-native-paper";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { Portal } from "react-native-paper";
 import { AppButton } from "./AppButton";
+import { AppDialog } from "./AppDialog";
 import { AppText } from "./AppText";
-import { radius, spacing, useAppTheme } from "./theme";
+import { spacing } from "./theme";
 
 /** Asks before an action. `children` go between the message and the buttons, and stay clear of the keyboard. */
 export function ConfirmDialog({
@@ -19,26 +20,19 @@ export function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         {/* Paper's Modal is absolutely positioned and ignores its parent's padding, so it needs this inner view. */}
         <View style={styles.layer}>
-          <Modal
-            visible={isVisible}
-            dismissable={!isBusy}
+          <AppDialog
+            role="alertdialog"
+            isVisible={isVisible}
+            isDismissable={!isBusy}
+            announcement={title}
             onDismiss={onCancel}
-            overlayAccessibilityLabel={t("common.dismissDialog")}
-            style={styles.modal}
-            contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
           >
-            <ScrollView
-              role="alertdialog"
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
+            <View style={styles.content}>
               <AppText role="heading" variant="title">
                 {title}
               </AppText>
@@ -61,8 +55,8 @@ export function ConfirmDialog({
                   style={styles.action}
                 />
               </View>
-            </ScrollView>
-          </Modal>
+            </View>
+          </AppDialog>
         </View>
       </KeyboardAvoidingView>
     </Portal>
@@ -71,8 +65,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: "box-none" },
-  modal: { padding: spacing.lg },
-  dialog: { width: "100%", maxWidth: 400, maxHeight: "100%", alignSelf: "center", borderRadius: radius.sheet },
   content: { gap: spacing.md, padding: 20 },
   actions: { flexDirection: "row", flexWrap: "wrap-reverse", gap: spacing.sm, marginTop: spacing.sm },
   action: { flexGrow: 1, minWidth: 130, maxWidth: "100%" },

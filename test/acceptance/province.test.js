@@ -91,7 +91,7 @@ describe("marking from a row", () => {
 
     await user.longPress(getButton(/^Ceuta,/));
 
-    expect(await screen.findByText("Province complete")).toBeOnTheScreen();
+    expect(await screen.findByText("Autonomous city complete")).toBeOnTheScreen();
   });
 });
 

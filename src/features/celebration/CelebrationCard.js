@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppButton } from "../../../components/AppButton";
+import { AppDialog } from "../../../components/AppDialog";
 import { AppText } from "../../../components/AppText";
 import { Badge } from "../../../components/Badge";
 import { getTintColor } from "../../../components/getTintColor";
 import { Silhouette } from "../../../components/maps/Silhouette";
-import { radius, spacing, useAppTheme } from "../../../components/theme";
-import { useAnnouncement } from "../../../components/useAnnouncement";
+import { spacing, useAppTheme } from "../../../components/theme";
 import { useDataset } from "../../context/ServicesContext";
+import { getProvinceKind } from "../../geo/getProvinceKind";
 import { useFormatters } from "../../i18n/useFormatters";
 
 // Indexed by the number of silhouettes minus one.
@@ -17,14 +18,17 @@ function getCardText(provinces, t, formatProvinceName) {
   if (provinces.length === 1) {
     const [province] = provinces;
     return {
+      badgeLabel: t(`celebration.badge.${getProvinceKind(province.code)}`),
       title: formatProvinceName(province),
       message: t("celebration.message", { count: province.municipalityCount }),
     };
   }
   const names = provinces.slice(0, SILHOUETTE_SIZES.length).map(formatProvinceName).join(", ");
   const remainingCount = provinces.length - SILHOUETTE_SIZES.length;
+  const groupKind = provinces.every(({ code }) => getProvinceKind(code) === "province") ? "provinces" : "territories";
   return {
-    title: t("celebration.provinces", { count: provinces.length }),
+    badgeLabel: t(`celebration.badge.${groupKind}`),
+    title: t(`celebration.title.${groupKind}`, { count: provinces.length }),
     message: remainingCount > 0 ? t("celebration.moreProvinces", { names, count: remainingCount }) : names,
   };
 }
@@ -35,12 +39,10 @@ export function CelebrationCard({ provinces, onShare, onDismiss }) {
   const { colors } = useAppTheme();
   const dataset = useDataset();
   const drawnProvinces = provinces.slice(0, SILHOUETTE_SIZES.length);
-  const badgeLabel = t("celebration.badge", { count: provinces.length });
-  const { title, message } = getCardText(provinces, t, formatProvinceName);
+  const { badgeLabel, title, message } = getCardText(provinces, t, formatProvinceName);
   const backgroundColor = provinces.length === 1 ? getTintColor(provinces[0].colorHex) : colors.fill;
-  useAnnouncement(`${badgeLabel}: ${title}`);
   return (
-    <ScrollView role="dialog" bounces={false} style={styles.card}>
+    <AppDialog isVisible announcement={`${badgeLabel}: ${title}`} onDismiss={onDismiss}>
       <View style={[styles.artwork, { backgroundColor }]}>
         {drawnProvinces.map(({ code }) => (
           <Silhouette
@@ -63,12 +65,11 @@ export function CelebrationCard({ provinces, onShare, onDismiss }) {
         <AppButton icon="export-variant" label={t("celebration.share")} onPress={onShare} style={styles.share} />
         <AppButton isCompact variant="text" label={t("celebration.dismiss")} onPress={onDismiss} />
       </View>
-    </ScrollView>
+    </AppDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.sheet },
   artwork: {
     minHeight: 168,
     flexDirection: "row",
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   body: { gap: spacing.sm, padding: 20, paddingBottom: spacing.md },
-  badge: { alignSelf: "center" },
+  badge: { maxWidth: "100%", alignSelf: "center" },
   centered: { textAlign: "center" },
   share: { marginTop: spacing.md },
 });

@@ -1,10 +1,8 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Modal } from "react-native-paper";
+import { Portal } from "react-native-paper";
 import Animated, { FadeIn, ReduceMotion, useReducedMotion } from "react-native-reanimated";
 import { useDispatch, useSelector } from "react-redux";
-import { radius, spacing, useAppTheme } from "../../../components/theme";
 import { useServices } from "../../context/ServicesContext";
 import { celebrationDismissed, selectCelebration } from "../../redux/celebrationSlice";
 import { CelebrationCard } from "./CelebrationCard";
@@ -14,8 +12,6 @@ import { Confetti } from "./Confetti";
 const ENTERING_ANIMATION = FadeIn.duration(250).reduceMotion(ReduceMotion.Never);
 
 function Celebration({ provinceCodes, onShare }) {
-  const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const { dataset, haptics } = useServices();
   const dispatch = useDispatch();
   const isMotionReduced = useReducedMotion();
@@ -37,15 +33,7 @@ function Celebration({ provinceCodes, onShare }) {
 
   return (
     <Animated.View entering={ENTERING_ANIMATION} style={StyleSheet.absoluteFill}>
-      <Modal
-        visible
-        onDismiss={dismissCelebration}
-        overlayAccessibilityLabel={t("common.dismissDialog")}
-        style={styles.modal}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
-      >
-        <CelebrationCard provinces={provinces} onShare={shareProvinces} onDismiss={dismissCelebration} />
-      </Modal>
+      <CelebrationCard provinces={provinces} onShare={shareProvinces} onDismiss={dismissCelebration} />
       {isMotionReduced ? <ColorFade colorHex={colorHexes[0]} /> : <Confetti colorHexes={colorHexes} />}
     </Animated.View>
   );
@@ -57,10 +45,9 @@ export function CelebrationOverlay({ onShare }) {
   if (provinceCodes.length === 0) {
     return null;
   }
-  return <Celebration key={sequenceNumber} provinceCodes={provinceCodes} onShare={onShare} />;
+  return (
+    <Portal>
+      <Celebration key={sequenceNumber} provinceCodes={provinceCodes} onShare={onShare} />
+    </Portal>
+  );
 }
-
-const styles = StyleSheet.create({
-  modal: { padding: spacing.xl },
-  dialog: { width: "100%", maxWidth: 360, maxHeight: "100%", alignSelf: "center", borderRadius: radius.sheet },
-});

@@ -1,7 +1,14 @@
 export const celebration = {
-  badge_one: "Province complete",
-  badge_other: "Provinces complete",
-  provinces: "{{count, integer}} provinces at once",
+  badge: {
+    province: "Province complete",
+    autonomousCity: "Autonomous city complete",
+    territories: "Territories complete",
+    provinces: "Provinces complete",
+  },
+  title: {
+    provinces: "{{count, integer}} provinces at once",
+    territories: "{{count, integer}} territories at once",
+  },
   message_one: "One visit was all it took.",
   message_other: "{{count, integer}} of {{count, integer}}. You’ve been to every one.",
   moreProvinces: "{{names}} and {{count, integer}} more",

@@ -1,7 +1,14 @@
 export const celebration = {
-  badge_one: "Provincia completada",
-  badge_other: "Provincias completadas",
-  provinces: "{{count, integer}} provincias de una vez",
+  badge: {
+    province: "Provincia completada",
+    autonomousCity: "Ciudad autónoma completada",
+    territories: "Territorios completados",
+    provinces: "Provincias completadas",
+  },
+  title: {
+    provinces: "{{count, integer}} provincias de una vez",
+    territories: "{{count, integer}} territorios de una vez",
+  },
   message_one: "Te ha bastado con una visita.",
   message_other: "{{count, integer}} de {{count, integer}}. No te falta ni un rincón.",
   moreProvinces: "{{names}} y {{count, integer}} más",
