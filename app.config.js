@@ -21,10 +21,28 @@ const PERMISSION_TEXTS = {
   },
 };
 
+// Reason 1C8F.1: expo-widgets shares the snapshot through the app group's defaults, and has no manifest of its own.
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyTrackingDomains: [],
+  NSPrivacyCollectedDataTypes: [],
+  NSPrivacyAccessedAPITypes: [
+    {
+      NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+      NSPrivacyAccessedAPITypeReasons: ["1C8F.1"],
+    },
+  ],
+};
+
+const WIDGET_DESCRIPTION = {
+  en: "The municipalities of Spain that you have visited.",
+  es: "Los municipios de España que has visitado.",
+};
+
 const PROGRESS_WIDGET = {
   name: "ProgressWidget",
   displayName: "Lindes",
-  description: "The municipalities of Spain that you have visited.",
+  description: WIDGET_DESCRIPTION.en,
   ios: { supportedFamilies: ["systemSmall", "accessoryCircular", "accessoryRectangular", "accessoryInline"] },
 };
 
@@ -45,10 +63,11 @@ module.exports = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...PERMISSION_TEXTS.en },
-    privacyManifests: { NSPrivacyTracking: false, NSPrivacyTrackingDomains: [], NSPrivacyCollectedDataTypes: [] },
+    privacyManifests: PRIVACY_MANIFEST,
   },
   plugins: [
     "./plugins/withoutUnusedCapabilities",
+    ["./plugins/withWidgetResources", { translations: [WIDGET_DESCRIPTION] }],
     // Without scene support, a build made with Xcode 27 crashes at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-image-picker", { cameraPermission: false, microphonePermission: false }],

@@ -1,7 +1,8 @@
 const { withEntitlementsPlist, withInfoPlist } = require("expo/config-plugins");
 
 /**
- * Removes the push notification and Live Activity capabilities, which the expo-widgets plugin always adds.
+ * Removes what other plugins always add: push notifications and Live Activities (expo-widgets), and a public iCloud
+ * Drive directory (react-native-cloud-storage).
  * Mods run in the reverse order of the `plugins` list, so this plugin is listed first.
  */
 module.exports = function withoutUnusedCapabilities(config) {
@@ -12,6 +13,7 @@ module.exports = function withoutUnusedCapabilities(config) {
   return withInfoPlist(configWithoutPush, (modConfig) => {
     delete modConfig.modResults.NSSupportsLiveActivities;
     delete modConfig.modResults.NSSupportsLiveActivitiesFrequentUpdates;
+    delete modConfig.modResults.NSUbiquitousContainers;
     return modConfig;
   });
 };

@@ -1,10 +1,11 @@
-import { execFileSync } from "node:child_process";
-import { readFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import vm from "node:vm";
 import { createWidget } from "expo-widgets";
 import { darkTheme, lightTheme } from "../../components/theme";
 import { buildVisit } from "../../dev/sampleVisits";
+import { PROJECT_DIRECTORY, runExpo } from "../../scripts/runExpo";
 import { createTestStore } from "../../test/helpers/createTestStore";
 import { testDataset } from "../../test/helpers/testDataset";
 import { startWidgetUpdates } from "../redux/startWidgetUpdates";
@@ -26,12 +27,23 @@ const VISITS = testDataset
 
 const extensionContext = vm.createContext({});
 
+/** Runs the command of the package's scripts/build-bundle.mjs, which can only write inside node_modules. */
+function buildExtensionBundle() {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), "lindes-widget-"));
+  const bundlePath = path.join(outputDirectory, "ExpoWidgets.bundle");
+  const fileFlags = ["--entry-file", path.join(PACKAGE_DIRECTORY, "bundle/index.ts"), "--bundle-output", bundlePath];
+  try {
+    runExpo(["export:embed", "--platform", "ios", "--dev", "false", "--skip-server", ...fileFlags], PROJECT_DIRECTORY, {
+      EXPO_OVERRIDE_METRO_CONFIG: path.join(PACKAGE_DIRECTORY, "metro.config.js"),
+    });
+    return readFileSync(bundlePath, "utf8");
+  } finally {
+    rmSync(outputDirectory, { recursive: true });
+  }
+}
+
 beforeAll(() => {
-  execFileSync(process.execPath, [path.join(PACKAGE_DIRECTORY, "scripts/build-bundle.mjs")], {
-    env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-    stdio: "pipe",
-  });
-  vm.runInContext(readPackageFile("bundle/build/ExpoWidgets.bundle"), extensionContext);
+  vm.runInContext(buildExtensionBundle(), extensionContext);
   extensionContext.__expoWidgetLayout = vm.runInContext(`(${ProgressWidget})`, extensionContext);
 }, BUILD_TIMEOUT_MS);
 

@@ -1,9 +1,11 @@
 import plist from "@expo/plist";
+import { IOSConfig } from "expo/config-plugins";
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import appConfig from "../../app.config";
-import { PROJECT_DIRECTORY, runExpo } from "../../scripts/runExpo";
+import { PROJECT_DIRECTORY } from "../../scripts/dataset/directories";
+import { runExpo } from "../../scripts/runExpo";
 
 const PREBUILD_TIMEOUT_MS = 600_000;
 const { bundleIdentifier } = appConfig.ios;
@@ -39,6 +41,25 @@ test("the Xcode project has the widget extension target", () => {
   expect(readProjectFile("Lindes.xcodeproj/project.pbxproj")).toContain("com.apple.product-type.app-extension");
 });
 
+test("the widget's gallery description has a Spanish translation", () => {
+  const [, description] = readProjectFile("ExpoWidgetsTarget/ProgressWidget.swift").match(/\.description\("(.+)"\)/);
+
+  const { strings } = JSON.parse(readProjectFile("ExpoWidgetsTarget/Localizable.xcstrings"));
+
+  expect(strings[description].localizations.es.stringUnit.value).toBe("Los municipios de España que has visitado.");
+});
+
+test("the widget target bundles its string catalog and its privacy manifest", () => {
+  const project = IOSConfig.XcodeUtils.getPbxproj(workingDirectory);
+
+  const { files } = project.pbxResourcesBuildPhaseObj(project.findTargetKey("ExpoWidgetsTarget"));
+
+  const resourcePaths = files
+    .map(({ value }) => project.pbxBuildFileSection()[value].fileRef)
+    .map((fileRef) => IOSConfig.XcodeUtils.unquote(project.pbxFileReferenceSection()[fileRef].path));
+  expect(resourcePaths).toEqual(["Localizable.xcstrings", "PrivacyInfo.xcprivacy"]);
+});
+
 test.each(["Lindes", "ExpoWidgetsTarget"])("the %s target is in the app group", (targetName) => {
   const entitlements = readPlist(`${targetName}/${targetName}.entitlements`);
 
@@ -64,9 +85,12 @@ test("Info.plist asks for no unused permission", () => {
   expect(permissionKeys.sort()).toEqual(EXPECTED_PERMISSION_KEYS);
 });
 
-test.each(["UIBackgroundModes", "NSSupportsLiveActivities"])("Info.plist has no %s", (key) => {
-  expect(readPlist("Lindes/Info.plist")).not.toHaveProperty(key);
-});
+test.each(["UIBackgroundModes", "NSSupportsLiveActivities", "NSUbiquitousContainers"])(
+  "Info.plist has no %s",
+  (key) => {
+    expect(readPlist("Lindes/Info.plist")).not.toHaveProperty(key);
+  },
+);
 
 test("Info.plist has no AppGroupIdentifier, which would move MMKV to an empty directory", () => {
   expect(readPlist("Lindes/Info.plist")).not.toHaveProperty("AppGroupIdentifier");
@@ -88,3 +112,15 @@ test("the privacy manifest declares no tracking and no collected data", () => {
     NSPrivacyCollectedDataTypes: [],
   });
 });
+
+test.each(["Lindes", "ExpoWidgetsTarget"])(
+  "the %s target declares its use of the app group's defaults",
+  (targetName) => {
+    expect(readPlist(`${targetName}/PrivacyInfo.xcprivacy`).NSPrivacyAccessedAPITypes).toEqual([
+      {
+        NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+        NSPrivacyAccessedAPITypeReasons: ["1C8F.1"],
+      },
+    ]);
+  },
+);
