@@ -1,25 +1,22 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 import { useAppTheme } from "../components/theme";
-import { BackupSection } from "../src/features/backup/BackupSection";
-import { ImportScreen } from "../src/features/backup/ImportScreen";
-import { DetailScreen } from "../src/features/detail/DetailScreen";
-import { PhotoViewerScreen } from "../src/features/detail/PhotoViewerScreen";
 import { MapScreen } from "../src/features/map/MapScreen";
-import { PhotoScanScreen } from "../src/features/photoScan/PhotoScanScreen";
-import { SearchScreen } from "../src/features/search/SearchScreen";
-import { AttributionsScreen } from "../src/features/settings/AttributionsScreen";
-import { SettingsScreen } from "../src/features/settings/SettingsScreen";
-import { ShareScreen } from "../src/features/share/ShareScreen";
-import { ProvinceScreen } from "../src/features/stats/ProvinceScreen";
-import { StatsScreen } from "../src/features/stats/StatsScreen";
-import { TimelineScreen } from "../src/features/stats/TimelineScreen";
 
 const Stack = createNativeStackNavigator();
 
-function SettingsRoute(screenProps) {
-  return <SettingsScreen {...screenProps} backupSection={<BackupSection />} />;
-}
+// A screen and its libraries are evaluated when it first opens, not before the first map frame.
+const loadSearchScreen = () => require("../src/features/search/SearchScreen").SearchScreen;
+const loadDetailScreen = () => require("../src/features/detail/DetailScreen").DetailScreen;
+const loadPhotoViewerScreen = () => require("../src/features/detail/PhotoViewerScreen").PhotoViewerScreen;
+const loadPhotoScanScreen = () => require("../src/features/photoScan/PhotoScanScreen").PhotoScanScreen;
+const loadStatsScreen = () => require("../src/features/stats/StatsScreen").StatsScreen;
+const loadProvinceScreen = () => require("../src/features/stats/ProvinceScreen").ProvinceScreen;
+const loadTimelineScreen = () => require("../src/features/stats/TimelineScreen").TimelineScreen;
+const loadShareScreen = () => require("../src/features/share/ShareScreen").ShareScreen;
+const loadSettingsRoute = () => require("./SettingsRoute").SettingsRoute;
+const loadAttributionsScreen = () => require("../src/features/settings/AttributionsScreen").AttributionsScreen;
+const loadImportScreen = () => require("../src/features/backup/ImportScreen").ImportScreen;
 
 export function RootStack() {
   const { t } = useTranslation();
@@ -34,25 +31,37 @@ export function RootStack() {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Map" component={MapScreen} options={{ title: t("common.screens.map"), headerShown: false }} />
-      <Stack.Screen name="Search" component={SearchScreen} options={{ headerShown: false }} />
-      <Stack.Screen name="Detail" component={DetailScreen} options={{ title: "" }} />
+      <Stack.Screen name="Search" getComponent={loadSearchScreen} options={{ headerShown: false }} />
+      <Stack.Screen name="Detail" getComponent={loadDetailScreen} options={{ title: "" }} />
       <Stack.Screen
         name="PhotoViewer"
-        component={PhotoViewerScreen}
+        getComponent={loadPhotoViewerScreen}
         options={{ headerShown: false, animation: "fade", fullScreenGestureEnabled: false }}
       />
-      <Stack.Screen name="PhotoScan" component={PhotoScanScreen} options={{ title: t("common.screens.photoScan") }} />
-      <Stack.Screen name="Stats" component={StatsScreen} options={{ title: t("common.screens.stats") }} />
-      <Stack.Screen name="Province" component={ProvinceScreen} options={{ title: "" }} />
-      <Stack.Screen name="Timeline" component={TimelineScreen} options={{ title: t("common.screens.timeline") }} />
-      <Stack.Screen name="Share" component={ShareScreen} options={{ title: t("common.screens.share") }} />
-      <Stack.Screen name="Settings" component={SettingsRoute} options={{ title: t("common.screens.settings") }} />
+      <Stack.Screen
+        name="PhotoScan"
+        getComponent={loadPhotoScanScreen}
+        options={{ title: t("common.screens.photoScan") }}
+      />
+      <Stack.Screen name="Stats" getComponent={loadStatsScreen} options={{ title: t("common.screens.stats") }} />
+      <Stack.Screen name="Province" getComponent={loadProvinceScreen} options={{ title: "" }} />
+      <Stack.Screen
+        name="Timeline"
+        getComponent={loadTimelineScreen}
+        options={{ title: t("common.screens.timeline") }}
+      />
+      <Stack.Screen name="Share" getComponent={loadShareScreen} options={{ title: t("common.screens.share") }} />
+      <Stack.Screen
+        name="Settings"
+        getComponent={loadSettingsRoute}
+        options={{ title: t("common.screens.settings") }}
+      />
       <Stack.Screen
         name="Attributions"
-        component={AttributionsScreen}
+        getComponent={loadAttributionsScreen}
         options={{ title: t("common.screens.attributions") }}
       />
-      <Stack.Screen name="Import" component={ImportScreen} options={{ title: t("common.screens.import") }} />
+      <Stack.Screen name="Import" getComponent={loadImportScreen} options={{ title: t("common.screens.import") }} />
     </Stack.Navigator>
   );
 }

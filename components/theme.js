@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+import { configureFonts, DefaultTheme, useTheme } from "react-native-paper";
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { tile: 12, button: 14, card: 16, sheet: 20, pill: 999 };
@@ -109,17 +109,26 @@ function mapMaterialRoles(colors) {
   };
 }
 
-function createTheme(paperTheme, colors, floatingShadow) {
+function createTheme({ dark, colors, floatingShadow }) {
   return {
-    ...paperTheme,
+    ...DefaultTheme,
+    dark,
     fonts,
     floatingShadow,
-    colors: { ...paperTheme.colors, ...mapMaterialRoles(colors), ...filledColors, ...colors },
+    colors: { ...DefaultTheme.colors, ...mapMaterialRoles(colors), ...filledColors, ...colors },
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors, "0 4px 16px rgba(15, 23, 42, 0.1)");
-export const darkTheme = createTheme(MD3DarkTheme, darkColors, "0 4px 16px rgba(0, 0, 0, 0.4)");
+export const lightTheme = createTheme({
+  dark: false,
+  colors: lightColors,
+  floatingShadow: "0 4px 16px rgba(15, 23, 42, 0.1)",
+});
+export const darkTheme = createTheme({
+  dark: true,
+  colors: darkColors,
+  floatingShadow: "0 4px 16px rgba(0, 0, 0, 0.4)",
+});
 
 /** Returns the active theme: `dark`, `colors`, and `floatingShadow` (a `boxShadow` value). */
 export function useAppTheme() {
