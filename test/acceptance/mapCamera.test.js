@@ -8,16 +8,19 @@ import {
   panMap,
   pinchMap,
   pressMap,
+  projectToScreen,
   renderFocusedMap,
   tapMunicipality,
   waitForCamera,
 } from "../helpers/mapGestures";
 import { renderApp } from "../helpers/renderApp";
 import { resizeWindow } from "../helpers/resizeWindow";
+import { describeWithFullDataset } from "../helpers/testDataset";
 
 const TOLEDO_CODE = "45168";
 const LLOCNOU_CODE = "46152";
 const LA_OROTAVA_CODE = "38026";
+const ALBORAN_ISLAND = { latitude: 35.939, longitude: -3.035 };
 const TABLET_PORTRAIT = { width: 820, height: 1180 };
 const TABLET_LANDSCAPE = { width: 1180, height: 820 };
 const SPLIT_VIEW = { width: 320, height: 820 };
@@ -139,6 +142,19 @@ describe("focusCode", () => {
     await renderFocusedMap("99999");
 
     expect(screen.queryByTestId("municipality-card")).not.toBeOnTheScreen();
+  });
+});
+
+describeWithFullDataset("I am here", () => {
+  test("shows a position on an islet that is far from the rest of its municipality", async () => {
+    const { user } = await renderApp({ standIns: { location: { position: ALBORAN_ISLAND, latencyMs: 0 } } });
+
+    await user.press(screen.getByRole("button", { name: "I am here" }));
+    await screen.findByRole("heading", { name: /^You are in/ });
+    await waitForCamera();
+
+    const { x, y } = projectToScreen(ALBORAN_ISLAND);
+    expect(Math.hypot(x - 195, y - 380)).toBeLessThan(130);
   });
 });
 

@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { getAnimatedStyle } from "react-native-reanimated";
 import { isWorkletFunction } from "react-native-worklets";
 import { buildVisit } from "../../dev/sampleVisits";
 import {
@@ -119,6 +120,16 @@ test("names appear only when zoomed in", async () => {
   await waitForCamera();
 
   expect(getLabelLines("map-settled")).toContain("Toledo");
+});
+
+test.each([0.3, 3])("names are hidden while a pinch scales their bitmap by %d", async (factor) => {
+  await renderFocusedMap(TOLEDO_CODE);
+
+  await pinchMap(getScreenPoint(TOLEDO_CODE), factor);
+  await advanceTime(100);
+
+  const annotations = within(screen.getByTestId("map-settled")).getByTestId("map-annotations");
+  expect(getAnimatedStyle(annotations).opacity).toBe(0);
 });
 
 test("a selected municipality that is too small to outline gets a dot", async () => {

@@ -55,11 +55,15 @@ export function getMapScale() {
   return getDrawnProjection().scale;
 }
 
+export function projectToScreen(coordinate) {
+  const { x, y, scale } = getDrawnProjection();
+  const worldPoint = projectCoordinate(coordinate);
+  return { x: x + (worldPoint.x - INSET_RECT.left) * scale, y: y + (worldPoint.y - INSET_RECT.top) * scale };
+}
+
 /** Returns the screen point of a municipality's label point. */
 export function getScreenPoint(municipalityCode) {
-  const { x, y, scale } = getDrawnProjection();
-  const worldPoint = projectCoordinate(testDataset.getMunicipality(municipalityCode).labelPoint);
-  return { x: x + (worldPoint.x - INSET_RECT.left) * scale, y: y + (worldPoint.y - INSET_RECT.top) * scale };
+  return projectToScreen(testDataset.getMunicipality(municipalityCode).labelPoint);
 }
 
 /** Matches a screen point within 0.05 pt of `point`. */

@@ -7,15 +7,19 @@ import { getLayerTransform, translateCamera } from "./cameraMath";
 import { REFERENCE_CAMERA } from "./CameraTransform";
 import { NewFillCover } from "./NewFillCover";
 
-// Magnifications between which a layer fades out, because strokes and text blur sooner than fills.
-const BORDER_FADE_RANGE = [5, 14];
-const ANNOTATION_FADE_RANGE = [1.6, 2.6];
+// Strokes and text become illegible sooner than fills when their bitmap is scaled.
+const BORDER_FADE = { magnifications: [5, 14], opacities: [1, 0] };
+const ANNOTATION_FADE = { magnifications: [0.4, 0.6, 1.6, 2.6], opacities: [0, 1, 1, 0] };
 
-function MagnificationFade({ camera, frameScale, range, children }) {
+function MagnificationFade({ testID, camera, frameScale, fade, children }) {
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(camera.get().scale / frameScale, range, [1, 0], "clamp"),
+    opacity: interpolate(camera.get().scale / frameScale, fade.magnifications, fade.opacities, "clamp"),
   }));
-  return <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View testID={testID} style={[StyleSheet.absoluteFill, fadeStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 /** Centres by transform, because layout rounds `left` and `top` to pixels, and zooming would magnify that error. */
@@ -35,10 +39,15 @@ export function FrameLayers({ testID, camera, viewSize, annotations, ...layerPro
     <View testID={testID} style={[styles.frame, frame.size, { transform, backgroundColor: colors.mapBackground }]}>
       <FillLayer {...layerProps} />
       <NewFillCover {...layerProps} />
-      <MagnificationFade camera={camera} frameScale={frame.camera.scale} range={BORDER_FADE_RANGE}>
+      <MagnificationFade camera={camera} frameScale={frame.camera.scale} fade={BORDER_FADE}>
         <BorderLayer frame={frame} colors={colors} />
       </MagnificationFade>
-      <MagnificationFade camera={camera} frameScale={frame.camera.scale} range={ANNOTATION_FADE_RANGE}>
+      <MagnificationFade
+        testID="map-annotations"
+        camera={camera}
+        frameScale={frame.camera.scale}
+        fade={ANNOTATION_FADE}
+      >
         <AnnotationLayer {...layerProps} {...annotations} />
       </MagnificationFade>
     </View>

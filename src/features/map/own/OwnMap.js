@@ -72,7 +72,7 @@ export function OwnMap({
 
   useImperativeHandle(ref, () => ({
     focusMunicipality: (code) =>
-      scheduleOnUI(moveCamera, getFocusCamera(dataset.getMunicipality(code), size, contentInsets)),
+      scheduleOnUI(moveCamera, getFocusCamera(dataset.getMunicipality(code), size, contentInsets, userPosition)),
     showAll: () => scheduleOnUI(moveCamera, limits.home),
     getRegion: () => (getTargetCamera().isHome ? null : getCameraRegion(getTargetCamera(), size)),
   }));

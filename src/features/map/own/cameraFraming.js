@@ -1,4 +1,11 @@
-import { getFitScale, getRectCenter, getRectSize, getViewPoint, isPointInRect } from "../../../geo/frame/rects";
+import {
+  getFitScale,
+  getRectCenter,
+  getRectSize,
+  getViewPoint,
+  isPointInRect,
+  mergeRects,
+} from "../../../geo/frame/rects";
 import { getMercatorY, projectBox, projectCoordinate, unprojectPoint } from "../../../geo/projection";
 import { convertCameraToRegion } from "../../../geo/regions";
 import { MAX_SCALE, translateCamera } from "./cameraMath";
@@ -36,8 +43,14 @@ export function getHomeCamera(worldRect, size, insets) {
   return { ...alignCenters(worldRect, screenRect, scale, size), isHome: true };
 }
 
-export function getFocusCamera(municipality, size, insets) {
-  const worldRect = projectBox(municipality.mainBbox);
+function extendRect(rect, { x, y }) {
+  return mergeRects(rect, { left: x, top: y, right: x, bottom: y });
+}
+
+/** Frames the municipality's main polygon and, if given, `userPosition`, which can be on an exclave or an islet. */
+export function getFocusCamera(municipality, size, insets, userPosition) {
+  const mainRect = projectBox(municipality.mainBbox);
+  const worldRect = userPosition ? extendRect(mainRect, projectCoordinate(userPosition)) : mainRect;
   const screenRect = getUncoveredRect(size, insets, 0);
   const fitScale = getFitScale(worldRect, getRectSize(screenRect)) * FOCUS_FRACTION;
   return alignCenters(worldRect, screenRect, Math.min(fitScale, MAX_SCALE), size);
