@@ -14,6 +14,8 @@ export function createFakeWikipedia({ response = "article" } = {}) {
   let currentResponse = response;
 
   return {
+    requestHeaders: { "User-Agent": "Lindes/dev" },
+
     async fetchSummary(wikiTitle) {
       requestedTitles.push(wikiTitle);
       return RESPONDERS[currentResponse](wikiTitle);

@@ -37,6 +37,12 @@ test.each([
   expect(services.wikipedia.requestedTitles).toHaveLength(expectedRequestCount);
 });
 
+test("the image request carries the adapter's headers", async () => {
+  await renderDetail({ visit: null });
+
+  expect(screen.getByLabelText(IMAGE_LABEL).props.source).toMatchObject([{ headers: { "User-Agent": "Lindes/dev" } }]);
+});
+
 test("an image that fails to load is hidden, and the summary stays", async () => {
   await renderDetail({ visit: null });
 
