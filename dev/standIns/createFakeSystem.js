@@ -35,6 +35,7 @@ function createFakeLinks() {
 function createFakeSplashScreen() {
   const splashScreen = {
     isVisible: true,
+    preventAutoHide: async () => true,
     hide() {
       splashScreen.isVisible = false;
     },
