@@ -9,4 +9,3 @@ export function runExpo(commandArguments, workingDirectory = PROJECT_DIRECTORY, 
     stdio: ["ignore", "ignore", "pipe"],
   });
 }
-export { PROJECT_DIRECTORY };

@@ -2,7 +2,8 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import path from "node:path";
 import sirv from "sirv";
-import { PROJECT_DIRECTORY, runExpo } from "../runExpo";
+import { PROJECT_DIRECTORY } from "../dataset/directories";
+import { runExpo } from "../runExpo";
 
 /** Exports the dev entry point for the browser and serves it on loopback until the process exits. Returns its URL. */
 export async function servePreview() {

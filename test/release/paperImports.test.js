@@ -1,7 +1,7 @@
 import { transformFileSync } from "@babel/core";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { PROJECT_DIRECTORY } from "../../scripts/runExpo";
+import { PROJECT_DIRECTORY } from "../../scripts/dataset/directories";
 
 function listSourcePaths(directoryName) {
   const directory = path.join(PROJECT_DIRECTORY, directoryName);

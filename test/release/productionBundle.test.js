@@ -1,21 +1,12 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { devDependencies } from "../../package.json";
-import { runExpo } from "../../scripts/runExpo";
+import { exportIosBundle } from "../../scripts/ios/exportIosBundle";
 
 const EXPORT_TIMEOUT_MS = 900_000;
 
 let modulePaths;
 
 beforeAll(() => {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), "lindes-export-"));
-  // The Hermes compiler has no Linux build for Arm.
-  const bytecodeFlags = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
-  runExpo(["export", "--platform", "ios", "--source-maps", "--output-dir", outputDirectory, ...bytecodeFlags]);
-  const sourceMapPath = readdirSync(outputDirectory, { recursive: true }).find((name) => name.endsWith(".map"));
-  modulePaths = JSON.parse(readFileSync(path.join(outputDirectory, sourceMapPath), "utf8")).sources;
-  rmSync(outputDirectory, { recursive: true });
+  modulePaths = exportIosBundle().modules.map(({ path }) => path);
 }, EXPORT_TIMEOUT_MS);
 
 test("the iOS bundle contains the native services and the full dataset", () => {
