@@ -1,12 +1,12 @@
 import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
 import { es } from "date-fns/locale/es";
+import { getProvinceKind } from "../geo/getProvinceKind";
 import { parseVisitDate } from "../visits/visitDate";
 import { common as englishText } from "./en/common";
 import { common as spanishText } from "./es/common";
 
 const NO_BREAK_SPACE = "\u00a0";
-const OTHER_TERRITORIES_CODE = "54";
 
 const LANGUAGE_FORMATS = {
   en: { locale: enGB, text: englishText, percentSign: "%", monthPattern: "MMMM yyyy" },
@@ -69,7 +69,7 @@ export function createFormatters(language) {
   }
 
   function formatProvinceName(province) {
-    return province.code === OTHER_TERRITORIES_CODE ? text.otherTerritories : province.name;
+    return getProvinceKind(province.code) === "territories" ? text.otherTerritories : province.name;
   }
 
   return {
