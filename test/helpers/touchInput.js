@@ -10,10 +10,12 @@ export function createTouchInput({ page, session }) {
   /** Moves the fingers through `getPoints(fraction)`, and lifts them at rest so that no momentum follows. */
   async function moveTouches(getPoints) {
     await sendTouches("touchStart", getPoints(0));
-    for (let step = 1; step <= STEP_COUNT; step += 1) {
+    for (let step = 1; step < STEP_COUNT; step += 1) {
       await sendTouches("touchMove", getPoints(step / STEP_COUNT));
     }
+    // In a browser, Gesture Handler updates the velocity only on a move, so the pause precedes the last one.
     await page.waitForTimeout(100);
+    await sendTouches("touchMove", getPoints(1));
     await sendTouches("touchEnd", []);
   }
 

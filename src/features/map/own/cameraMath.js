@@ -14,7 +14,7 @@ function clamp(value, minimum, maximum) {
 }
 
 /** Multiplies the scale by `factor`. The world point at `anchor` (points from the view's centre) does not move. */
-function zoomCamera(camera, factor, anchor) {
+export function zoomCamera(camera, factor, anchor) {
   "worklet";
   const scale = camera.scale * factor;
   const shift = 1 / camera.scale - 1 / scale;
