@@ -6,7 +6,7 @@ import { getMapScale, getScreenPoint, panMap, pressMap, waitForCamera } from "..
 import { renderApp } from "../helpers/renderApp";
 import { resizeWindow } from "../helpers/resizeWindow";
 import { showPlaceOnMap } from "../helpers/searchActions";
-import { testDataset } from "../helpers/testDataset";
+import { describeWithFullDataset, testDataset } from "../helpers/testDataset";
 
 const MADRID = testDataset.getMunicipality("28079");
 const OVERLAY_SETTINGS = { mapMode: "overlay" };
@@ -185,4 +185,19 @@ test("I am here draws the position inside the selected municipality", async () =
   const { x, y, width } = measurePolygon("overlay-selection");
   const { cx, cy } = screen.getByTestId("overlay-position").props;
   expect(Math.hypot(cx - x, cy - y)).toBeLessThan(width / 2);
+});
+
+describeWithFullDataset("I am here on Alborán", () => {
+  test("shows the position, which is far from the rest of Almería", async () => {
+    const { user } = await renderApp({
+      storedState: { settings: OVERLAY_SETTINGS },
+      standIns: { location: { position: { latitude: 35.939, longitude: -3.035 } } },
+    });
+
+    await pressButton(user, "I am here");
+    await waitForCamera();
+
+    const { cx, cy } = screen.getByTestId("overlay-position").props;
+    expect(Math.hypot(cx - FOCUS_POINT.x, cy - FOCUS_POINT.y)).toBeLessThan(160);
+  });
 });

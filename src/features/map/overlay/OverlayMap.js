@@ -72,7 +72,8 @@ export function OverlayMap({ ref, ...props }) {
   }, [isZoomed, onZoomedChange]);
 
   useImperativeHandle(ref, () => ({
-    focusMunicipality: (code) => moveCamera(getOverlayFocusCamera(dataset.getMunicipality(code), size, contentInsets)),
+    focusMunicipality: (code) =>
+      moveCamera(getOverlayFocusCamera(dataset.getMunicipality(code), size, contentInsets, userPosition)),
     showAll: () => moveCamera(homeCamera),
     getRegion: () => (isZoomed ? convertCameraToRegion(camera, size) : null),
   }));

@@ -26,8 +26,9 @@ export function isNearHomeCamera(camera, homeCamera) {
   );
 }
 
-export function getOverlayFocusCamera(municipality, size, insets) {
-  return shiftCamera(getFocusCamera(municipality, size, insets), getInsetOffset(municipality.labelPoint), -1);
+export function getOverlayFocusCamera(municipality, size, insets, userPosition) {
+  const camera = getFocusCamera(municipality, size, insets, userPosition);
+  return shiftCamera(camera, getInsetOffset(municipality.labelPoint), -1);
 }
 
 /** Returns the camera that moves `coordinate` out from under the card, or null if it is not covered. */
