@@ -71,7 +71,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.config.js", "dev/metro.config.js", "plugins/**", "scripts/**", "test/**", "**/*.test.js"],
+    files: ["**/*.config.js", "plugins/**", "scripts/**", "test/**", "**/*.test.js"],
     languageOptions: { globals: globals.node },
   },
   {

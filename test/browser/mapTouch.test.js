@@ -2,6 +2,7 @@ import { INSET_RECT, projectCoordinate } from "../../src/geo/projection";
 import { openApp } from "../helpers/browser";
 import { testDataset } from "../helpers/testDataset";
 import { createTouchInput } from "../helpers/touchInput";
+import { waitUntilIdle } from "../helpers/waitUntilIdle";
 
 const MAINLAND_UNIT = { code: "10037", name: "Cáceres", area: "on the mainland" };
 const INSET_UNIT = { code: "35017", name: "Puerto del Rosario", area: "in the inset" };
@@ -11,6 +12,7 @@ async function openMap(options) {
   const { page, session, problems } = await openApp(options);
   const overview = page.getByTestId("map-overview");
   await overview.waitFor();
+  await waitUntilIdle(page);
   const touch = createTouchInput({ page, session });
 
   /** Returns where a unit's label point is drawn, and the scale, from the box of the inset's frame. */
@@ -93,7 +95,8 @@ test("dragging the card down closes it", async () => {
   const { page, touch, locateUnit } = await openMap();
   await touch.tap((await locateUnit(MAINLAND_UNIT.code)).point);
   const heading = page.getByRole("heading", { name: MAINLAND_UNIT.name });
-  await page.getByRole("button", { name: "Details" }).tap({ trial: true });
+  await heading.waitFor();
+  await waitUntilIdle(page);
   const { x, y } = await heading.boundingBox();
 
   await touch.pan({ x, y }, { x: 0, y: 170 });
@@ -106,7 +109,8 @@ test("holding the card's button marks", async () => {
   const { page, touch, locateUnit } = await openMap();
   await touch.tap((await locateUnit(MAINLAND_UNIT.code)).point);
   const button = page.getByRole("button", { name: "Hold to mark as visited" });
-  await button.tap({ trial: true });
+  await button.waitFor();
+  await waitUntilIdle(page);
   const { x, y } = await button.boundingBox();
 
   await touch.holdUntil({ x: x + 40, y: y + 26 }, page.getByRole("button", { name: /^Unmark/ }));
@@ -122,6 +126,7 @@ test("with Reduce Motion, a focused municipality fades in and its card opens", a
 
   await page.getByTestId("map-settled").waitFor();
   await page.waitForFunction((map) => map.style.opacity === "1", await page.getByLabel("Map of Spain").elementHandle());
+  await waitUntilIdle(page);
   const { y, height } = await page.getByTestId("municipality-card").boundingBox();
   expect(y + height).toBeLessThan(page.viewportSize().height);
 });

@@ -1,5 +1,6 @@
 import { openApp } from "../helpers/browser";
 import { createTouchInput } from "../helpers/touchInput";
+import { waitUntilIdle } from "../helpers/waitUntilIdle";
 
 /** Where the scenario shows its selected municipality, Torrelaguna. */
 const FOCUS_POINT = { x: 195, y: 380 };
@@ -7,8 +8,7 @@ const FOCUS_POINT = { x: 195, y: 380 };
 async function openOverlay() {
   const { page, session, problems } = await openApp({ scenario: "overlay-no-tiles" });
   await page.getByRole("button", { name: "Show all of Spain" }).waitFor();
-  // A trial click waits until the card has stopped moving, after which the camera is final.
-  await page.getByRole("button", { name: "Close" }).click({ trial: true });
+  await waitUntilIdle(page);
   return { page, problems, touch: createTouchInput({ page, session }) };
 }
 

@@ -1,29 +1,17 @@
 import { openApp } from "../helpers/browser";
 import { createTouchInput } from "../helpers/touchInput";
+import { waitUntilIdle } from "../helpers/waitUntilIdle";
 
 const SCREEN_WIDTH = 390;
 const SCREEN_CENTER = { x: SCREEN_WIDTH / 2, y: 422 };
-const DRAG_FRAME_COUNT = 50;
-const DRAG_POINTS_PER_FRAME = 4;
+const SLOW_DRAG_STEP_COUNT = 50;
 
 async function openSecondPhoto() {
   const { page, session } = await openApp({ scenario: "detail-photo-viewer" });
   await page.getByText("Photo 2 of 5").waitFor();
   await page.waitForLoadState("networkidle");
-  return { page, session, touch: createTouchInput({ page, session }) };
-}
-
-/** The gallery picks its axis from the initial velocity, which Chromium reports only for closely timed events. */
-async function dragDownward(session) {
-  const startSeconds = Date.now() / 1000;
-  for (let frameIndex = 0; frameIndex <= DRAG_FRAME_COUNT; frameIndex += 1) {
-    await session.send("Input.dispatchTouchEvent", {
-      type: frameIndex === 0 ? "touchStart" : "touchMove",
-      touchPoints: [{ ...SCREEN_CENTER, y: SCREEN_CENTER.y + frameIndex * DRAG_POINTS_PER_FRAME }],
-      timestamp: startSeconds + frameIndex / 60,
-    });
-  }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await waitUntilIdle(page);
+  return { page, touch: createTouchInput({ page, session }) };
 }
 
 test.each([
@@ -50,9 +38,9 @@ test("a pinch enlarges the photo", async () => {
 });
 
 test("a drag downward returns to Detail", async () => {
-  const { page, session } = await openSecondPhoto();
+  const { page, touch } = await openSecondPhoto();
 
-  await dragDownward(session);
+  await touch.pan(SCREEN_CENTER, { x: 0, y: 200 }, SLOW_DRAG_STEP_COUNT);
 
   await page.getByText("Photo 2 of 5").waitFor({ state: "detached" });
   expect(await page.getByRole("heading", { name: "Patones" }).isVisible()).toBe(true);
