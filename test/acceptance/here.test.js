@@ -56,7 +56,7 @@ describe("with a precise position", () => {
   ])("at a font scale of %d the name shares its row with %d silhouettes", async (fontScale, expectedCount) => {
     await openHerePanel({ window: { fontScale } });
 
-    expect(within(screen.getByTestId("here-header")).UNSAFE_queryAllByType(Svg)).toHaveLength(expectedCount);
+    expect(within(screen.getByTestId("panel-header")).UNSAFE_queryAllByType(Svg)).toHaveLength(expectedCount);
   });
 
   test("locates again when the app returns from the background", async () => {

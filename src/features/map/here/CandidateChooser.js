@@ -8,7 +8,7 @@ import { RowDivider } from "../../../../components/RowDivider";
 import { useDatasetSelector } from "../../../context/useDatasetSelector";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { selectVisitedCodes } from "../../../redux/progressSelectors";
-import { HereHeader } from "./HereHeader";
+import { PanelHeader } from "../panel/PanelHeader";
 import { MunicipalityRow } from "./MunicipalityRow";
 
 const MAX_COLLAPSED_ROW_COUNT = 4;
@@ -24,9 +24,9 @@ export function CandidateChooser({ candidateCodes, chosenCode, accuracy, onChoos
 
   return (
     <>
-      <HereHeader title={t("here.approximate.title")}>
+      <PanelHeader title={t("here.approximate.title")}>
         <AppText color="textMuted">{t("here.approximate.message", { distance: formatDistance(accuracy) })}</AppText>
-      </HereHeader>
+      </PanelHeader>
       <Card role="radiogroup" isPadded={false}>
         {visibleCodes.map((code, index) => (
           <MunicipalityRow

@@ -3,8 +3,8 @@ import { AppText } from "../../../../components/AppText";
 import { Silhouette } from "../../../../components/maps/Silhouette";
 import { useDataset } from "../../../context/ServicesContext";
 import { useFormatters } from "../../../i18n/useFormatters";
+import { PanelHeader } from "../panel/PanelHeader";
 import { VisitStatus } from "../panel/VisitStatus";
-import { HereHeader } from "./HereHeader";
 
 const SILHOUETTE_SIZE = 64;
 
@@ -23,9 +23,9 @@ export function CurrentMunicipality({ municipalityCode, visit }) {
     />
   );
   return (
-    <HereHeader artwork={artwork} title={t("here.found", { name })}>
+    <PanelHeader artwork={artwork} title={t("here.found", { name })}>
       <AppText color="textMuted">{formatProvinceName(dataset.getProvince(provinceCode))}</AppText>
       {visit && <VisitStatus visit={visit} />}
-    </HereHeader>
+    </PanelHeader>
   );
 }

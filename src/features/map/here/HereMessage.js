@@ -3,7 +3,7 @@ import { AppButton } from "../../../../components/AppButton";
 import { AppText } from "../../../../components/AppText";
 import { IconTile } from "../../../../components/IconTile";
 import { useServices } from "../../../context/ServicesContext";
-import { HereHeader } from "./HereHeader";
+import { PanelHeader } from "../panel/PanelHeader";
 
 const ICON_TILE_SIZE = 52;
 
@@ -24,7 +24,7 @@ export function HereMessage({ status, onRetry }) {
 
   return (
     <>
-      <HereHeader
+      <PanelHeader
         artwork={<IconTile icon={icon} tone={tone} size={ICON_TILE_SIZE} />}
         title={t(`here.${status}.title`)}
       />

@@ -10,8 +10,8 @@ import { useDatasetSelector } from "../../../context/useDatasetSelector";
 import { findNearestMunicipalities } from "../../../geo/findNearestMunicipalities";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { selectVisitedCodes } from "../../../redux/progressSelectors";
+import { useIsTextLarge } from "../panel/useIsTextLarge";
 import { MunicipalityRow } from "./MunicipalityRow";
-import { useIsTextLarge } from "./useIsTextLarge";
 
 const ROW_COUNT = 5;
 

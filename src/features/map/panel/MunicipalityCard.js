@@ -1,57 +1,48 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { AppButton } from "../../../../components/AppButton";
 import { AppText } from "../../../../components/AppText";
 import { IconAction } from "../../../../components/IconAction";
 import { Silhouette } from "../../../../components/maps/Silhouette";
 import { BUTTON_HEIGHT, radius, spacing, useAppTheme } from "../../../../components/theme";
-import { useAnnouncement } from "../../../../components/useAnnouncement";
 import { useDataset } from "../../../context/ServicesContext";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { selectVisit } from "../../../redux/visitSelectors";
 import { HoldButton } from "./HoldButton";
+import { PanelHeader } from "./PanelHeader";
 import { VisitStatus } from "./VisitStatus";
 
 const SILHOUETTE_SIZE = 64;
-/** Above this text size, the name needs the width of the silhouette. */
-const MAX_SILHOUETTE_FONT_SCALE = 1.4;
 const NO_BREAK_SPACE = "\u00a0";
 
 export function MunicipalityCard({ municipalityCode, onMark, onOpenDetail }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
   const { formatProvinceName } = useFormatters();
   const dataset = useDataset();
   const visit = useSelector((state) => selectVisit(state, municipalityCode));
   const { name, provinceCode, population } = dataset.getMunicipality(municipalityCode);
-  useAnnouncement(t("map.card.selected", { name }));
   const facts = [formatProvinceName(dataset.getProvince(provinceCode))];
   if (population !== null) {
     facts.push(t("common.people", { count: population }).replace(" ", NO_BREAK_SPACE));
   }
   const openDetail = () => onOpenDetail(municipalityCode);
 
+  const artwork = (
+    <Silhouette
+      dataset={dataset}
+      municipalityCode={municipalityCode}
+      size={SILHOUETTE_SIZE}
+      isVisited={Boolean(visit)}
+    />
+  );
   return (
     <View testID="municipality-card" style={styles.card}>
-      <View style={styles.summary}>
-        {fontScale <= MAX_SILHOUETTE_FONT_SCALE && (
-          <Silhouette
-            dataset={dataset}
-            municipalityCode={municipalityCode}
-            size={SILHOUETTE_SIZE}
-            isVisited={Boolean(visit)}
-          />
-        )}
-        <View style={styles.texts}>
-          <AppText variant="title" role="heading" style={styles.name}>
-            {name}
-          </AppText>
-          <AppText color="textMuted">{facts.join(" · ")}</AppText>
-          <VisitStatus visit={visit} />
-        </View>
-      </View>
+      <PanelHeader artwork={artwork} title={name} announcement={t("map.card.selected", { name })}>
+        <AppText color="textMuted">{facts.join(" · ")}</AppText>
+        <VisitStatus visit={visit} />
+      </PanelHeader>
       {visit ? (
         <AppButton icon="notebook-outline" label={t("map.card.openVisit")} onPress={openDetail} />
       ) : (
@@ -71,10 +62,6 @@ export function MunicipalityCard({ municipalityCode, onMark, onOpenDetail }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  summary: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-  texts: { flex: 1 },
-  // The panel's Close button is over this corner.
-  name: { marginRight: spacing.xxl },
   actions: { flexDirection: "row", gap: spacing.sm },
   detailsButton: { width: BUTTON_HEIGHT, height: "auto", borderRadius: radius.button },
 });

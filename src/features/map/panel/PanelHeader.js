@@ -4,13 +4,13 @@ import { spacing } from "../../../../components/theme";
 import { useAnnouncement } from "../../../../components/useAnnouncement";
 import { useIsTextLarge } from "./useIsTextLarge";
 
-/** The first row of every "I am here" state. VoiceOver announces title, because it changes without a press. */
-export function HereHeader({ artwork, title, children }) {
+/** The first row of a panel. VoiceOver reads `announcement`, because its focus does not move to the panel. */
+export function PanelHeader({ artwork, title, announcement = title, children }) {
   const isTextLarge = useIsTextLarge();
-  useAnnouncement(title);
+  useAnnouncement(announcement);
 
   return (
-    <View testID="here-header" style={styles.header}>
+    <View testID="panel-header" style={styles.header}>
       {!isTextLarge && artwork}
       <View style={styles.texts}>
         <AppText role="heading" variant="title" style={styles.title}>
