@@ -123,7 +123,7 @@ describe("Share image", () => {
 
     await pressShareImage(user);
 
-    expect(await screen.findByText("The image could not be shared. Try again.")).toBeOnTheScreen();
+    expect(await screen.findByText("The image couldn’t be shared. Try again.")).toBeOnTheScreen();
   });
 
   test("succeeds on a retry", async () => {
@@ -133,6 +133,6 @@ describe("Share image", () => {
     await pressShareImage(user);
 
     expect(services.sharing.sharedFiles).toHaveLength(1);
-    expect(screen.queryByText(/could not be shared/)).toBeNull();
+    expect(screen.queryByText(/couldn’t be shared/)).toBeNull();
   });
 });

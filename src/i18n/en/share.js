@@ -8,5 +8,5 @@ export const share = {
   dark: "Dark",
   shareImage: "Share image",
   rendering: "Preparing the image…",
-  failed: "The image could not be shared. Try again.",
+  failed: "The image couldn’t be shared. Try again.",
 };

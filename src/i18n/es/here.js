@@ -22,11 +22,11 @@ export const here = {
   },
   timeout: {
     title: "Aún no hay señal GPS",
-    message: "Tu ubicación está tardando demasiado. Prueba de nuevo al aire libre o junto a una ventana.",
+    message: "Está costando ubicarte. Vuelve a intentarlo al aire libre o junto a una ventana.",
   },
   failed: {
     title: "No ha sido posible ubicarte",
-    message: "Este dispositivo no ha podido calcular su ubicación. Prueba de nuevo en un momento.",
+    message: "Este dispositivo no ha podido calcular su ubicación. Vuelve a intentarlo en un momento.",
   },
   outside: {
     title: "No estás en un municipio español",

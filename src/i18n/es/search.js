@@ -21,7 +21,7 @@ export const search = {
     village: "Pueblo en {{municipality}}",
     hamlet: "Aldea en {{municipality}}",
     parish: "Parroquia en {{municipality}}",
-    district: "Distrito en {{municipality}}",
+    district: "Distrito de {{municipality}}",
     postcode: "Código postal",
   },
   rowHint: "Lo muestra en el mapa",

@@ -8,5 +8,5 @@ export const share = {
   dark: "Oscuro",
   shareImage: "Compartir imagen",
   rendering: "Preparando la imagen…",
-  failed: "No se ha podido compartir la imagen. Inténtalo de nuevo.",
+  failed: "No se ha podido compartir la imagen. Vuelve a intentarlo.",
 };

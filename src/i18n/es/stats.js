@@ -27,8 +27,8 @@ export const stats = {
     pointLabel: "{{month}}: {{cumulativeCount, integer}} en total, {{addedCount, integer}} ese mes",
     nextMonth: "Mes siguiente",
     previousMonth: "Mes anterior",
-    undated_one: "Parte de {{count, integer}} visita sin fecha.",
-    undated_other: "Parte de {{count, integer}} visitas sin fecha.",
+    undated_one: "Empieza con {{count, integer}} visita sin fecha.",
+    undated_other: "Empieza con {{count, integer}} visitas sin fecha.",
   },
   province: {
     toVisitTab: "Por visitar · {{count, integer}}",
