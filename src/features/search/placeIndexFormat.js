@@ -1,7 +1,9 @@
 /*
  * The place index is a set of strings, so loading it builds nothing. `records` has one line per place:
  *
- *   A Coruña|municipality|15030
+ *   A Coru%C3%B1a|municipality|15030
+ *
+ * Labels are percent-encoded, because Hermes stores an ASCII string at one byte a character and any other at two.
  *
  * Every other string is a key table. It has one line per place, in ranking order, with the place's search keys and
  * the offset of its record:
@@ -32,7 +34,7 @@ export function encodeSearchKey(words) {
 export function decodePlace(records, recordOffset) {
   const line = records.slice(recordOffset, records.indexOf(LINE_SEPARATOR, recordOffset));
   const [label, placeType, municipalityCode] = line.split(FIELD_SEPARATOR);
-  return { label, kind: getPlaceKind(placeType), placeType, municipalityCode };
+  return { label: decodeURIComponent(label), kind: getPlaceKind(placeType), placeType, municipalityCode };
 }
 
 function getPlaceKind(placeType) {
