@@ -8,7 +8,7 @@ function buildQueryScenario(query) {
   return {
     storedState: ({ dataset }) => ({ visits: buildCollectorVisits(dataset) }),
     routes,
-    play: async ({ screen, user }) => user.type(await screen.findByRole("searchbox"), query),
+    play: async ({ screen, user }) => user.type(await screen.findByRole("search"), query),
   };
 }
 

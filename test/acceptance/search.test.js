@@ -42,7 +42,7 @@ test("the results follow each keystroke", async () => {
   await enterQuery(user, "val");
   expect(listRowLabels()[0]).toMatch(/^València,/);
 
-  await user.type(screen.getByRole("searchbox"), "ladolid");
+  await user.type(screen.getByRole("search"), "ladolid");
 
   expect(listRowLabels()[0]).toMatch(/^Valladolid,/);
 });
@@ -98,7 +98,7 @@ test.each(["Albarracín", "Bulnes", "28189", "Gerona"])("the example %s has resu
 
   await user.press(screen.getByRole("button", { name: new RegExp(query) }));
 
-  expect(screen.getByRole("searchbox")).toHaveDisplayValue(query);
+  expect(screen.getByRole("search")).toHaveDisplayValue(query);
   expect(listPlaceRows()).not.toHaveLength(0);
 });
 
@@ -121,7 +121,7 @@ test("the return key chooses a single result", async () => {
   const { user } = await renderApp();
   await enterQuery(user, "2801");
 
-  await user.type(screen.getByRole("searchbox"), "3", { submitEditing: true });
+  await user.type(screen.getByRole("search"), "3", { submitEditing: true });
 
   expect(getCardHeading()).toHaveTextContent("Madrid");
 });
@@ -130,7 +130,7 @@ test("the return key does not choose among several results", async () => {
   const { user } = await renderApp();
   await enterQuery(user, "2818");
 
-  await user.type(screen.getByRole("searchbox"), "9", { submitEditing: true });
+  await user.type(screen.getByRole("search"), "9", { submitEditing: true });
 
   expect(listPlaceRows()).toHaveLength(3);
 });

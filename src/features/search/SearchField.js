@@ -45,7 +45,6 @@ export function SearchField({ query, paddingHorizontal, onChangeQuery, onSubmit,
     <View style={[styles.bar, { paddingHorizontal, paddingTop: top + spacing.sm }]}>
       <Searchbar
         ref={inputRef}
-        role="searchbox"
         accessibilityLabel={t("search.fieldLabel")}
         placeholder={t(isNarrow ? "search.shortPlaceholder" : "search.placeholder")}
         placeholderTextColor={colors.textSecondary}
