@@ -13,7 +13,7 @@ import { useDatasetSelector } from "../../context/useDatasetSelector";
 import { useFormatters } from "../../i18n/useFormatters";
 import { selectProvinceProgress, selectVisitedCodes } from "../../redux/progressSelectors";
 import { OverviewList } from "./OverviewList";
-import { MunicipalityRow } from "./province/MunicipalityRow";
+import { ProvinceMunicipalityRow } from "./province/ProvinceMunicipalityRow";
 import { ProvinceMapCard } from "./province/ProvinceMapCard";
 import { useRowMarks } from "./province/useRowMarks";
 import { LatestVisitsCard } from "./timeline/LatestVisitsCard";
@@ -117,7 +117,11 @@ export function ProvinceScreen({ navigation, route }) {
       keyExtractor={(municipality) => municipality.code}
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === municipalities.length - 1}>
-          <MunicipalityRow municipality={item} markChange={changesByCode[item.code]} onMark={markMunicipality} />
+          <ProvinceMunicipalityRow
+            municipality={item}
+            markChange={changesByCode[item.code]}
+            onMark={markMunicipality}
+          />
         </CardListItem>
       )}
       ListEmptyComponent={

@@ -9,7 +9,7 @@ import { useDatasetSelector } from "../../../context/useDatasetSelector";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { selectVisitedCodes } from "../../../redux/progressSelectors";
 import { PanelHeader } from "../panel/PanelHeader";
-import { MunicipalityRow } from "./MunicipalityRow";
+import { HereRow } from "./HereRow";
 
 const MAX_COLLAPSED_ROW_COUNT = 4;
 
@@ -29,7 +29,7 @@ export function CandidateChooser({ candidateCodes, chosenCode, accuracy, onChoos
       </PanelHeader>
       <Card role="radiogroup" isPadded={false}>
         {visibleCodes.map((code, index) => (
-          <MunicipalityRow
+          <HereRow
             key={code}
             role="radio"
             aria-checked={code === chosenCode}

@@ -11,7 +11,7 @@ import { findNearestMunicipalities } from "../../../geo/findNearestMunicipalitie
 import { useFormatters } from "../../../i18n/useFormatters";
 import { selectVisitedCodes } from "../../../redux/progressSelectors";
 import { useIsTextLarge } from "../panel/useIsTextLarge";
-import { MunicipalityRow } from "./MunicipalityRow";
+import { HereRow } from "./HereRow";
 
 const ROW_COUNT = 5;
 
@@ -37,7 +37,7 @@ export function NearbyList({ position, excludedCodes, onOpenDetail }) {
       <SectionTitle>{t("here.nearby.title")}</SectionTitle>
       <Card isPadded={false}>
         {matches.map(({ code, distance }, index) => (
-          <MunicipalityRow
+          <HereRow
             key={code}
             hasChevron
             municipalityCode={code}

@@ -21,7 +21,7 @@ function useDescription(municipality, visit) {
 }
 
 /** `markChange` is the change that marked this row on this screen, if there is one. */
-export const MunicipalityRow = memo(function MunicipalityRow({ municipality, markChange, onMark }) {
+export const ProvinceMunicipalityRow = memo(function ProvinceMunicipalityRow({ municipality, markChange, onMark }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();

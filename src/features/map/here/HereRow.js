@@ -6,7 +6,7 @@ import { useDataset } from "../../../context/ServicesContext";
 const SILHOUETTE_SIZE = 28;
 
 /** A compact row, so that the panel leaves the position on the map in view. */
-export function MunicipalityRow({ municipalityCode, isVisited = false, isFirst, statusLabel, ...rowProps }) {
+export function HereRow({ municipalityCode, isVisited = false, isFirst, statusLabel, ...rowProps }) {
   const dataset = useDataset();
   const { name } = dataset.getMunicipality(municipalityCode);
   return (
