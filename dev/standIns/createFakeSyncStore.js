@@ -1,5 +1,5 @@
 const copyAsJson = (value) => JSON.parse(JSON.stringify(value));
-const readVisits = (file) => (!file || file.skipReason ? [] : copyAsJson(file.visits));
+const readVisits = (file) => (file.skipReason ? [] : copyAsJson(file.visits));
 
 /**
  * An in-memory SyncStore. Fakes that share one `files` Map are installations on one iCloud account; its values are
@@ -20,11 +20,11 @@ export function createFakeSyncStore({ status = "on", failingMethods = [], files 
 
     async pullVisits() {
       checkAvailability("pullVisits");
-      const allFiles = Array.from(files.values());
+      const visitsByFileName = new Map(Array.from(files, ([name, file]) => [name, readVisits(file)]));
       return {
-        visits: allFiles.flatMap(readVisits),
-        ownVisits: readVisits(files.get(settings.fileName)),
-        skipReasons: allFiles.flatMap((file) => file.skipReason ?? []),
+        visits: Array.from(visitsByFileName.values()).flat(),
+        ownVisits: visitsByFileName.get(settings.fileName) ?? [],
+        skipReasons: Array.from(files.values()).flatMap((file) => file.skipReason ?? []),
       };
     },
 

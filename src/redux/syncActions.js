@@ -1,6 +1,6 @@
 import { areRecordsEqual } from "../visits/compareRecords";
 import { indexRecords, mergeRemoteRecords } from "../visits/mergeRemoteRecords";
-import { omitLocalFields } from "../visits/visitRecord";
+import { isUndoneMark, omitLocalFields } from "../visits/visitRecord";
 import { selectIsSyncEnabled } from "./settingsSlice";
 import {
   otherFilesRemoved,
@@ -29,6 +29,17 @@ function hasOutdatedRecords(records, ownVisits) {
   return ownVisits.some((visit) => !areRecordsEqual(records[visit.municipalityCode], visit));
 }
 
+/** Until the next push the own file holds each visit that Undo has removed, and a merge would revive it. */
+function omitUndoneVisits(records, { visits, ownVisits }) {
+  const undoneVisits = new Set(
+    ownVisits.filter(({ municipalityCode, updatedAt }) => {
+      const record = records[municipalityCode];
+      return record !== undefined && isUndoneMark(record) && updatedAt < record.updatedAt;
+    }),
+  );
+  return visits.filter((visit) => !undoneVisits.has(visit));
+}
+
 async function pushChanges(dispatch, getState, syncStore, { visits, ownVisits }) {
   const records = selectVisitRecords(getState());
   // Other files may only be removed once this installation's file holds everything that was merged from them.
@@ -51,7 +62,8 @@ async function exchangeVisits(dispatch, getState, { syncStore, clock }) {
   if (!selectIsSyncEnabled(getState())) return { isAvailable: true };
 
   // There is no await between reading the local records and writing the merge, so no edit can be overwritten.
-  const records = mergeRemoteRecords(selectVisitRecords(getState()), visits);
+  const localRecords = selectVisitRecords(getState());
+  const records = mergeRemoteRecords(localRecords, omitUndoneVisits(localRecords, { visits, ownVisits }));
   if (records.length > 0) dispatch(visitsWritten({ records, cause: "sync" }));
 
   // The first push waits for a complete pull. Until then, Undo of a mark cannot unmark another device's visit.

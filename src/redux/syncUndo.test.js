@@ -1,8 +1,8 @@
 import { buildPhoto, buildVisit } from "../../dev/sampleVisits";
 import { createSyncedDevices, syncDevices } from "../../test/helpers/createTestAccount";
 import { deleteAllData } from "./deleteAllData";
-import { importCsvVisits, importScannedVisits, replaceVisits } from "./importActions";
-import { markVisit, undoChange, unmarkVisit } from "./visitActions";
+import { importCsvVisits, importScannedVisits, mergeBackupVisits, replaceVisits } from "./importActions";
+import { markVisit, setVisitNote, undoChange, unmarkVisit } from "./visitActions";
 
 const municipalityCode = "45168";
 const content = { date: "2020-05-09", note: "Sunset", photos: [{ ...buildPhoto(), deleted: false }] };
@@ -71,6 +71,8 @@ describe("on a new device that pushes before iCloud lists the other files", () =
   test.each([
     ["mark", markVisit({ municipalityCode })],
     ["CSV import", importCsvVisits([{ municipalityCode, date: "1998", note: "School trip" }])],
+    ["Merge import", mergeBackupVisits([visit])],
+    ["Replace import", replaceVisits([visit])],
   ])("Undo of a %s keeps the other device's visit", async (_name, action) => {
     const newDevice = await writeAndUndoOffline(action);
 
@@ -139,4 +141,49 @@ describe("mark and Undo over an outdated tombstone keeps the visit that the othe
 
     expect(phone.getVisit(municipalityCode)).toMatchObject(content);
   });
+});
+
+describe("an import and its Undo on a stale device", () => {
+  const olderVisit = { ...visit, note: "Dawn" };
+
+  beforeEach(async () => {
+    phone.dispatch(setVisitNote({ municipalityCode, note: "Rain" }));
+    await syncDevices(phone);
+  });
+
+  test("keep a newer note when the import was never pushed", async () => {
+    tablet.dispatch(undoChange(tablet.dispatch(replaceVisits([olderVisit]))));
+    await syncDevices(tablet, phone);
+
+    expect(phone.getVisit(municipalityCode).note).toBe("Rain");
+  });
+
+  test("keep a newer note when the import was pushed and did not change that note", async () => {
+    const change = tablet.dispatch(replaceVisits([visit]));
+    await account.syncOffline(tablet);
+
+    tablet.dispatch(undoChange(change));
+    await syncDevices(tablet, phone);
+
+    expect(phone.getVisit(municipalityCode).note).toBe("Rain");
+  });
+
+  test("do not revive a visit that the other device unmarked", async () => {
+    phone.dispatch(unmarkVisit(municipalityCode));
+
+    tablet.dispatch(undoChange(tablet.dispatch(replaceVisits([]))));
+    await syncDevices(tablet, phone);
+
+    expect(phone.getVisit(municipalityCode)).toBeUndefined();
+  });
+});
+
+test("Undo of a backup import that was pushed leaves its visits on no device", async () => {
+  const change = phone.dispatch(mergeBackupVisits([buildVisit({ municipalityCode: "28079", note: "Prado" })]));
+  await syncDevices(phone);
+
+  phone.dispatch(undoChange(change));
+  await syncDevices(phone, tablet, phone);
+
+  expect([phone.getVisit("28079"), tablet.getVisit("28079")]).toEqual([undefined, undefined]);
 });

@@ -43,7 +43,8 @@ export function undoChange(change) {
     if (!change) return null;
 
     const records = selectVisitRecords(getState());
-    const context = { wasPushed: selectPushCount(getState()) !== change.pushCount, now: clock.getNow() };
+    const wasPushed = selectPushCount(getState()) !== change.pushCount;
+    const context = { cause: change.cause, wasPushed, now: clock.getNow() };
     const revertedRecords = [];
     const removedCodes = [];
     for (const entry of change.entries) {

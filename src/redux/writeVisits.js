@@ -17,7 +17,8 @@ export function writeVisits(cause, planRecords, removedCodes = []) {
     recordListSchema.validateSync(records);
     const pushCount = selectPushCount(getState());
     dispatch(visitsWritten({ records, removedCodes, cause }));
-    return { pushCount, entries: records.map((after) => ({ before: previousRecords[after.municipalityCode], after })) };
+    const entries = records.map((after) => ({ before: previousRecords[after.municipalityCode], after }));
+    return { cause, pushCount, entries };
   };
 }
 

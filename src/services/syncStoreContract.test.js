@@ -109,6 +109,14 @@ describe.each([
     expect((await phone.pullVisits()).ownVisits).toEqual([toledoVisit]);
   });
 
+  test("ownVisits are the same objects as in visits", async () => {
+    await pullAndPush(phone, [toledoVisit]);
+
+    const { visits, ownVisits } = await phone.pullVisits();
+
+    expect(visits).toContain(ownVisits[0]);
+  });
+
   test("a push replaces that installation's previous push", async () => {
     await pullAndPush(phone, [toledoVisit]);
     await tablet.pullVisits();

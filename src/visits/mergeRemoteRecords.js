@@ -7,6 +7,7 @@ import {
   getLivePhotos,
   isBlankTombstone,
   isLiveRecord,
+  isUndoneMark,
   normalizeVisit,
   omitLocalFields,
 } from "./visitRecord";
@@ -44,11 +45,6 @@ function mergeWithTombstone(liveRecord, tombstone) {
   const withDate = supersedeField(mergedRecord, "date", liveRecord.date ?? mergedRecord.date);
   const withNote = supersedeField(withDate, "note", liveRecord.note || mergedRecord.note);
   return upsertPhotos(withNote, revivedPhotos);
-}
-
-/** "Delete all data" also leaves blank tombstones, but it stamps the note together with `deleted`. */
-function isUndoneMark(record) {
-  return isBlankTombstone(record) && record.fieldUpdatedAt.note < record.fieldUpdatedAt.deleted;
 }
 
 /**

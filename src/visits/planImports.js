@@ -8,7 +8,7 @@ import { restoreDeletedContent } from "./restoreDeletedContent";
 import { getEditTimestamp, stampFields, supersedeField, supersedeSource, upsertPhotos } from "./stampRecord";
 import { compareVisitDates } from "./visitDate";
 import { editRecord, markRecord, unmarkRecord } from "./visitEdits";
-import { findPhoto, getLivePhotos, isLiveRecord, sortPhotos } from "./visitRecord";
+import { createEmptyRecord, findPhoto, getLivePhotos, isLiveRecord, sortPhotos } from "./visitRecord";
 
 /** Marks each unvisited entry of `newVisits`, and applies each of `earlierDates` that is still earlier. */
 export function planScanImport(records, { newVisits = [], earlierDates = [] }, now) {
@@ -59,15 +59,29 @@ function buildBackupRecords(records, visits) {
   });
 }
 
-/** Edits every field and photo of `record` to its value in `backupRecord`. */
+function hasSamePhoto(record, { id, order, assetId }) {
+  return getLivePhotos(record).some((photo) => photo.id === id && photo.order === order && photo.assetId === assetId);
+}
+
+/**
+ * Edits each field and photo of `record` that differs from `backupRecord`. The others keep their timestamps, so they
+ * overwrite no edit that this device has not pulled.
+ */
 function restoreRecord(record, backupRecord, now) {
   const updatedAt = getGreaterValue(getEditTimestamp(record, now), getEditTimestamp(backupRecord, now));
-  const removedPhotos = getLivePhotos(record).map((photo) => ({ ...photo, deleted: true, updatedAt }));
-  const restoredPhotos = getLivePhotos(backupRecord).map((photo) => {
-    const { thumbPath, localAssetId } = findPhoto(record, photo.id) ?? photo;
-    return { ...photo, thumbPath, localAssetId, updatedAt };
-  });
-  const fields = { deleted: false, date: backupRecord.date, note: backupRecord.note };
+  const removedPhotos = getLivePhotos(record)
+    .filter((photo) => !hasSamePhoto(backupRecord, photo))
+    .map((photo) => ({ ...photo, deleted: true, updatedAt }));
+  const restoredPhotos = getLivePhotos(backupRecord)
+    .filter((photo) => !hasSamePhoto(record, photo))
+    .map((photo) => {
+      const { thumbPath, localAssetId } = findPhoto(record, photo.id) ?? photo;
+      return { ...photo, thumbPath, localAssetId, updatedAt };
+    });
+  const fields = { deleted: false };
+  if (backupRecord.date !== record.date) fields.date = backupRecord.date;
+  if (backupRecord.note !== record.note) fields.note = backupRecord.note;
+
   const withFields = stampFields(supersedeSource(record, backupRecord), fields, updatedAt);
   return upsertPhotos(withFields, removedPhotos.concat(restoredPhotos));
 }
@@ -75,7 +89,10 @@ function restoreRecord(record, backupRecord, now) {
 function restoreVisits(records, visits, now) {
   return buildBackupRecords(records, visits)
     .filter(isLiveRecord)
-    .map((backupRecord) => restoreRecord(records[backupRecord.municipalityCode] ?? backupRecord, backupRecord, now));
+    .map((backupRecord) => {
+      const record = records[backupRecord.municipalityCode] ?? createEmptyRecord(backupRecord);
+      return restoreRecord(record, backupRecord, now);
+    });
 }
 
 /** Merges `visits` by the same rules as a sync. */

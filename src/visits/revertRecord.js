@@ -2,6 +2,8 @@ import { areRecordsEqual, haveSameContent } from "./compareRecords";
 import { getEditTimestamp, stampFields, supersedeField, supersedeSource, upsertPhotos } from "./stampRecord";
 import { STAMPED_FIELDS, createEmptyRecord, findPhoto, isLiveRecord } from "./visitRecord";
 
+const IMPORT_CAUSES = ["scan", "csv", "restore"];
+
 function haveSamePosition(firstPhoto, secondPhoto) {
   return firstPhoto.deleted === secondPhoto.deleted && firstPhoto.order === secondPhoto.order;
 }
@@ -28,14 +30,16 @@ function revertFields(record, before, after, now) {
 }
 
 /** A new tombstone unmarks on every device, so it is written only for a pushed mark that nothing has changed since. */
-function revertMark(record, { before, after }, { wasPushed, now }) {
+function revertMark(record, { before, after }, { cause, wasPushed, now }) {
   if (record.deleted || !haveSameContent(record, after)) return record;
   if (!wasPushed) return before;
   // A difference in the timestamps alone means that a pull has merged another device's visit into the record.
   if (!areRecordsEqual(record, after)) return record;
   if (before) return revertFields(record, before, after, now);
   // The note gets a lower timestamp than `deleted`, which tells this tombstone from one of "Delete all data".
-  return revertFields(supersedeField(record, "note", ""), createEmptyRecord(after), after, now);
+  const tombstone = revertFields(supersedeField(record, "note", ""), createEmptyRecord(after), after, now);
+  // A backup's visit has the `createdAt` of its original. With a greater one, the tombstone cannot unmark that original.
+  return cause === "restore" ? { ...tombstone, createdAt: tombstone.updatedAt } : tombstone;
 }
 
 /**
@@ -43,8 +47,10 @@ function revertMark(record, { before, after }, { wasPushed, now }) {
  * that it changed. A field of `record` that has changed again since keeps its newer value.
  * Returns undefined when the municipality must have no record.
  */
-export function revertRecord(record, { before, after }, { wasPushed, now }) {
-  return isLiveRecord(before)
-    ? revertFields(record, before, after, now)
-    : revertMark(record, { before, after }, { wasPushed, now });
+export function revertRecord(record, { before, after }, { cause, wasPushed, now }) {
+  if (!isLiveRecord(before)) return revertMark(record, { before, after }, { cause, wasPushed, now });
+
+  // With its earlier timestamps, the record still loses to an edit that this device has not pulled.
+  const canRollBack = IMPORT_CAUSES.includes(cause) && !wasPushed && areRecordsEqual(record, after);
+  return canRollBack ? before : revertFields(record, before, after, now);
 }

@@ -67,6 +67,16 @@ export function isBlankTombstone(record) {
   return record.deleted && record.date === null && record.note === "" && record.photos.every((photo) => photo.deleted);
 }
 
+/** Undo of a mark leaves a blank tombstone whose note has a lower timestamp than `deleted`. */
+export function isUndoneMark(record) {
+  return isBlankTombstone(record) && record.fieldUpdatedAt.note < record.fieldUpdatedAt.deleted;
+}
+
+/** "Delete all data" leaves a blank tombstone whose note is stamped together with `deleted`. */
+export function isErasedRecord(record) {
+  return isBlankTombstone(record) && !isUndoneMark(record);
+}
+
 export function findPhoto(record, photoId) {
   return record.photos.find((photo) => photo.id === photoId);
 }
