@@ -11,5 +11,7 @@ export function createLocalStorage(localStorage) {
       Object.keys(localStorage)
         .filter((key) => key.startsWith(KEY_PREFIX))
         .map((key) => key.slice(KEY_PREFIX.length)),
+    // The browser manages its own file.
+    compact: async () => {},
   };
 }

@@ -1,6 +1,7 @@
 /** In-memory key-value storage. Each method named in `failingMethods` rejects. */
 export function createFakeStorage({ entries = {}, failingMethods = [] } = {}) {
   const values = new Map(Object.entries(entries));
+  const compactions = [];
   let failingMethodNames = failingMethods;
 
   async function runMethod(methodName, run) {
@@ -13,7 +14,10 @@ export function createFakeStorage({ entries = {}, failingMethods = [] } = {}) {
     getItem: (key) => runMethod("getItem", () => values.get(key) ?? null),
     setItem: (key, value) => runMethod("setItem", () => void values.set(key, value)),
     removeItem: (key) => runMethod("removeItem", () => void values.delete(key)),
+    compact: () => runMethod("compact", () => void compactions.push(Object.fromEntries(values))),
 
+    /** The entries that each call of `compact` kept. */
+    compactions,
     getEntries: () => Object.fromEntries(values),
     setFailingMethods(methodNames) {
       failingMethodNames = methodNames;

@@ -1,5 +1,5 @@
 import { loadEntryTable } from "./loadEntryTable";
-import { decodeManifest, getChunkKey, MANIFEST_KEY } from "./photoIndexFormat";
+import { decodeManifest, isChunkKey, MANIFEST_KEY } from "./photoIndexFormat";
 import { isUsableCreationTime } from "./photoMetadata";
 
 const indexesByStorage = new WeakMap();
@@ -40,8 +40,9 @@ function createPhotoIndex({ storage, clock }) {
     },
 
     async clear() {
-      const { chunkCount } = await readManifest();
-      await Promise.all(Array.from({ length: chunkCount }, (_, index) => storage.removeItem(getChunkKey(index))));
+      // An unreadable manifest, or one of another version, counts no chunks, so they are found by key.
+      const chunkKeys = (await storage.getAllKeys()).filter(isChunkKey);
+      await Promise.all(chunkKeys.map((key) => storage.removeItem(key)));
       await storage.removeItem(MANIFEST_KEY);
       tablePromise = null;
     },

@@ -1,9 +1,14 @@
 const FORMAT_VERSION = 1;
 
 export const MANIFEST_KEY = "photoIndex";
+const CHUNK_KEY_PREFIX = `${MANIFEST_KEY}:`;
 
 export function getChunkKey(chunkIndex) {
-  return `${MANIFEST_KEY}:${chunkIndex}`;
+  return `${CHUNK_KEY_PREFIX}${chunkIndex}`;
+}
+
+export function isChunkKey(key) {
+  return key.startsWith(CHUNK_KEY_PREFIX);
 }
 
 // The index is a cache: unreadable text decodes as empty, and the next scan reads those assets again.

@@ -56,6 +56,15 @@ describe("on one device", () => {
     expect(store.services.storage.getEntries()).toEqual({});
   });
 
+  test("removes a photo index whose manifest is unreadable", async () => {
+    const entries = buildStoredPhotoIndex([{ id: "ph://a", creationTime: 1e12, municipalityCode: TOLEDO_CODE }]);
+    const storage = createFakeStorage({ entries: { ...entries, photoIndex: "{" } });
+
+    await createTestStore({ services: { storage } }).dispatch(deleteAllData());
+
+    expect(storage.getEntries()).toEqual({});
+  });
+
   test("removes quarantined values", async () => {
     const storage = createFakeStorage({ entries: { "visits:45:1": '[{"note":"Sunset' } });
     const store = createTestStore({ services: { storage } });

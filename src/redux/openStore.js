@@ -1,12 +1,19 @@
 import { createPersistedStore } from "./persistence/createPersistedStore";
 import { startCompletionTracking } from "./startCompletionTracking";
+import { startNoteConflictCleanup } from "./startNoteConflictCleanup";
 import { startPhotoCopyCleanup } from "./startPhotoCopyCleanup";
 import { startSync } from "./startSync";
 import { startWidgetUpdates } from "./startWidgetUpdates";
 
 export { StoredDataError } from "../visits/StoredDataError";
 
-const BACKGROUND_TASKS = [startCompletionTracking, startPhotoCopyCleanup, startWidgetUpdates, startSync];
+const BACKGROUND_TASKS = [
+  startCompletionTracking,
+  startNoteConflictCleanup,
+  startPhotoCopyCleanup,
+  startWidgetUpdates,
+  startSync,
+];
 
 // A React effect cannot await closeStore, so a store that is opened right afterwards waits for its writes here.
 const finalWritesByStorage = new WeakMap();

@@ -1,6 +1,8 @@
 import { addListener } from "@reduxjs/toolkit";
+import { isErasedRecord } from "../visits/visitRecord";
 import { setLocalPhotoFields } from "./photoActions";
 import { selectHasWriteFailed } from "./storageStatusSlice";
+import { syncNow } from "./syncActions";
 import { selectVisitRecords } from "./visitSelectors";
 import { visitsWritten } from "./visitsSlice";
 
@@ -12,13 +14,24 @@ function hasObsoleteCopy(photo) {
   return photo.deleted && photo.thumbPath !== null;
 }
 
+function selectObsoletePhotos(state) {
+  return Object.values(selectVisitRecords(state)).flatMap(({ photos }) => photos.filter(hasObsoleteCopy));
+}
+
 async function deleteObsoleteCopies(dispatch, getState, { photoFiles }) {
+  const photoIds = new Set(selectObsoletePhotos(getState()).map((photo) => photo.id));
+  if (photoIds.size === 0) {
+    return;
+  }
+  // Another device may have undone a removal.
+  await dispatch(syncNow());
   // A tombstone that was not saved is a live photo again at the next launch.
   if (selectHasWriteFailed(getState())) {
     return;
   }
-  const records = Object.values(selectVisitRecords(getState()));
-  for (const { id, municipalityCode, thumbPath } of records.flatMap(({ photos }) => photos.filter(hasObsoleteCopy))) {
+  // A removal that happened during the sync can still be undone.
+  const photos = selectObsoletePhotos(getState()).filter((photo) => photoIds.has(photo.id));
+  for (const { id, municipalityCode, thumbPath } of photos) {
     try {
       await photoFiles.deleteCopy(thumbPath);
       dispatch(setLocalPhotoFields({ municipalityCode, photoId: id, thumbPath: null }));
@@ -47,7 +60,8 @@ export function startPhotoCopyCleanup(store, { appLifecycle }) {
     if (cause === "restore") {
       // The Undo of a backup import has no time limit, so its copies stay until the next launch.
       stopCleanup();
-    } else {
+    } else if (cause !== "sync" || records.some(isErasedRecord)) {
+      // A synced removal can come from such an import too, unless it is part of "Delete all data".
       scheduleCleanup();
     }
   }

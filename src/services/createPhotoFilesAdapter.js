@@ -3,6 +3,9 @@ import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
 const COPY_DIRECTORY_NAME = "photos";
+// expo-image-picker and expo-image-manipulator write to these cache subdirectories. An interrupted attachment leaves
+// its full-size image there.
+const TEMPORARY_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
 const MAX_COPY_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.75;
 
@@ -57,6 +60,7 @@ export function createPhotoFilesAdapter() {
     },
 
     async clearImageCache() {
+      TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
   };

@@ -100,3 +100,12 @@ test("clearImageCache clears the memory cache and the disk cache", async () => {
   expect(Image.clearMemoryCache).toHaveBeenCalled();
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
+
+test.each(["ImagePicker", "ImageManipulator"])("clearImageCache deletes an image left in %s", async (directoryName) => {
+  const file = new File(Paths.cache, directoryName, "original.jpg");
+  file.create({ intermediates: true });
+
+  await photoFiles.clearImageCache();
+
+  expect(file.exists).toBe(false);
+});

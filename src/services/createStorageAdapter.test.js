@@ -46,3 +46,27 @@ test("a failure to open rejects one read, and the next read opens again", async 
   await expect(storage.getAllKeys()).rejects.toThrow("Failed to create MMKV instance!");
   await expect(storage.getAllKeys()).resolves.toEqual([]);
 });
+
+describe("compact", () => {
+  test("leaves exactly the stored values", async () => {
+    const storage = createStorageAdapter();
+    await storage.setItem("key", "Cigüeña");
+
+    await storage.compact();
+
+    expect(await storage.getAllKeys()).toEqual(["key"]);
+    expect(await storage.getItem("key")).toBe("Cigüeña");
+  });
+
+  test("overwrites more bytes than a trimmed file has after its live values", async () => {
+    const storage = createStorageAdapter();
+    await storage.setItem("key", "a".repeat(100_000));
+    const instance = createMMKV.mock.results.at(-1).value;
+    const [trim, set] = [jest.spyOn(instance, "trim"), jest.spyOn(instance, "set")];
+
+    await storage.compact();
+
+    expect(trim.mock.invocationCallOrder[0]).toBeLessThan(set.mock.invocationCallOrder[0]);
+    expect(set.mock.lastCall[1].length).toBeGreaterThan(instance.byteSize);
+  });
+});

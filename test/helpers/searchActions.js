@@ -8,7 +8,7 @@ export function openSearch(user) {
 /** Opens Search from the map and enters query in one edit. */
 export async function enterQuery(user, query) {
   await openSearch(user);
-  await user.paste(screen.getByRole("searchbox"), query);
+  await user.paste(screen.getByLabelText("Search places"), query);
 }
 
 export function listPlaceRows() {

@@ -6,6 +6,7 @@ import { visitsSlice } from "../visitsSlice";
 import { createRecordWriter } from "./createRecordWriter";
 import { createWriteQueue } from "./createWriteQueue";
 import { readStoredData } from "./readStoredData";
+import { startCompaction } from "./startCompaction";
 import { STORAGE_VERSION, getSliceKey, serializeSlice } from "./storedFormat";
 
 function createSliceWriter(storage, { sliceStates, shardRevisions }) {
@@ -89,8 +90,10 @@ export async function createPersistedStore(services) {
   }
 
   const stopFlushing = flushOutsideForeground(store, services.appLifecycle, flushWrites);
+  const stopCompaction = startCompaction(store, services.storage, flushWrites);
 
   function stopPersisting() {
+    stopCompaction();
     stopFlushing();
     persistor.flush();
     persistor.pause();

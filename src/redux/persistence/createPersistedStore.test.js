@@ -3,6 +3,7 @@ import { buildVisit } from "../../../dev/sampleVisits";
 import { createFakeStorage } from "../../../dev/standIns/createFakeStorage";
 import { pauseNextCall } from "../../../test/helpers/createTestAccount";
 import { createStoreServices } from "../../../test/helpers/createTestStore";
+import { deleteAllData } from "../deleteAllData";
 import { replaceVisits } from "../importActions";
 import { selectHasWriteFailed } from "../storageStatusSlice";
 import { markVisit, setVisitNote, undoChange } from "../visitActions";
@@ -176,4 +177,17 @@ describe("a failed write", () => {
 
     expect(await readSavedNotes(storage)).toEqual(["Old", "Old", "New"]);
   });
+});
+
+test("compaction after Delete all data waits for a failed save to succeed", async () => {
+  const { store, storage } = await launchStore();
+  storage.setFailingMethods(["setItem"]);
+  await store.dispatch(deleteAllData());
+  await waitForWrites();
+
+  storage.setFailingMethods([]);
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(storage.compactions).toHaveLength(1);
+  expect(JSON.stringify(storage.compactions)).not.toContain("Old");
 });
