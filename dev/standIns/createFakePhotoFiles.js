@@ -1,5 +1,7 @@
 import { createSampleImageUri } from "../samplePhotos/createSampleImageUri";
 
+const getCopyPath = (photoId) => `photos/${photoId}.jpg`;
+
 /**
  * In-memory photo copies. A thumbPath from stored state has a drawn image until it is deleted.
  *
@@ -15,10 +17,12 @@ export function createFakePhotoFiles({ missingPaths = [], unreadableUris = [] } 
       if (unreadableUris.includes(sourceUri)) {
         throw new Error(`Cannot read the source image of photoId ${photoId}`);
       }
-      const thumbPath = `photos/${photoId}.jpg`;
+      const thumbPath = getCopyPath(photoId);
       urisByPath.set(thumbPath, sourceUri);
       return thumbPath;
     },
+
+    findCopyPath: (photoId) => (urisByPath.get(getCopyPath(photoId)) ? getCopyPath(photoId) : null),
 
     findCopyUri(thumbPath) {
       if (urisByPath.has(thumbPath)) {

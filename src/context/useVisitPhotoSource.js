@@ -12,7 +12,12 @@ export function useVisitPhotoSource(municipalityCode, photo) {
   const copySource = useMemo(() => getCopySource(services.photoFiles, photo, "loading"), [services, photo]);
 
   const loadResolution = useCallback(async () => {
-    const { localAssetId, ...source } = await resolvePhotoSource(services, photo);
+    // A visit that sync or a backup brings back after damage to the stored data has no thumbPath, but its copy remains.
+    const thumbPath = photo.thumbPath ?? services.photoFiles.findCopyPath(photo.id);
+    const { localAssetId, ...source } = await resolvePhotoSource(services, { ...photo, thumbPath });
+    if (thumbPath !== photo.thumbPath) {
+      dispatch(setLocalPhotoFields({ municipalityCode, photoId: photo.id, thumbPath }));
+    }
     if (localAssetId && localAssetId !== (photo.localAssetId ?? photo.assetId)) {
       dispatch(setLocalPhotoFields({ municipalityCode, photoId: photo.id, localAssetId }));
     }

@@ -6,6 +6,8 @@ const COPY_DIRECTORY_NAME = "photos";
 // expo-image-picker and expo-image-manipulator write to these cache subdirectories. An interrupted attachment leaves
 // its full-size image there.
 const TEMPORARY_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
+// A backup file can hold any text as a photo id, and a path must stay inside the directory of copies.
+const PHOTO_ID_PATTERN = /^[\w-]+$/;
 const MAX_COPY_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.75;
 
@@ -27,6 +29,10 @@ async function renderReducedJpeg(sourceUri) {
   }
 }
 
+function getCopyPath(photoId) {
+  return `${COPY_DIRECTORY_NAME}/${photoId}.jpg`;
+}
+
 function deleteIfExists(entry) {
   if (entry.exists) {
     entry.delete();
@@ -39,10 +45,16 @@ export function createPhotoFilesAdapter() {
     /** Saves a reduced copy of sourceUri (file:// or ph://) and resolves to its thumbPath. */
     async saveCopy(sourceUri, photoId) {
       const reducedFile = new File(await renderReducedJpeg(sourceUri));
-      const thumbPath = `${COPY_DIRECTORY_NAME}/${photoId}.jpg`;
+      const thumbPath = getCopyPath(photoId);
       new Directory(Paths.document, COPY_DIRECTORY_NAME).create({ idempotent: true });
       await reducedFile.move(new File(Paths.document, thumbPath));
       return thumbPath;
+    },
+
+    /** Returns the thumbPath that saveCopy gave to photoId, or null if that file does not exist. */
+    findCopyPath(photoId) {
+      const thumbPath = getCopyPath(photoId);
+      return PHOTO_ID_PATTERN.test(photoId) && new File(Paths.document, thumbPath).exists ? thumbPath : null;
     },
 
     /** Returns the absolute URI of the copy, or null if the file does not exist. */

@@ -73,6 +73,16 @@ test("releases the context when the source cannot be loaded", async () => {
   expect(context.release).toHaveBeenCalled();
 });
 
+test.each([
+  ["first", "photos/first.jpg"],
+  ["second", null],
+  ["../photos/first", null],
+])("findCopyPath(%j) returns %j when only the first photo has a copy", async (photoId, expectedPath) => {
+  await photoFiles.saveCopy(SOURCE_URI, "first");
+
+  expect(photoFiles.findCopyPath(photoId)).toBe(expectedPath);
+});
+
 test("deleteCopy deletes only its own file", async () => {
   const firstPath = await photoFiles.saveCopy(SOURCE_URI, "first");
   const secondPath = await photoFiles.saveCopy(SOURCE_URI, "second");

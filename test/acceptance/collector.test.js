@@ -4,6 +4,8 @@ import { buildCollectorVisits } from "../../dev/sampleVisits";
 import { createScenarioServices } from "../../dev/scenarioSetup";
 import { createFakeClock } from "../../dev/standIns/createFakeClock";
 import { replaceVisits } from "../../src/redux/importActions";
+import { quarantineCorruptData } from "../../src/redux/persistence/quarantine";
+import { isShardKey } from "../../src/redux/persistence/storedFormat";
 import { COPY_CLEANUP_DELAY_MS } from "../../src/redux/startPhotoCopyCleanup";
 import { CHANGE_DEBOUNCE_MS } from "../../src/redux/startSync";
 import { undoChange } from "../../src/redux/visitActions";
@@ -150,6 +152,17 @@ describe("a photo that exists only as a copy", () => {
   test("survives Replace with an older backup, its Undo and a relaunch", async () => {
     await launchApp(phone, SETTINGS_ROUTES);
     await replaceAndUndo(buildBackupText({ visits: VISITS }));
+
+    await launchApp(phone, DETAIL_ROUTES);
+
+    expect(await findFirstPhotoUri()).toBe(expectedUri);
+  });
+
+  test("shows again when sync brings back its visit after damage to the stored data", async () => {
+    await readSyncedVisits(phone);
+    const shardKeys = (await phone.storage.getAllKeys()).filter(isShardKey);
+    await Promise.all(shardKeys.map((key) => phone.storage.setItem(key, "[{")));
+    await quarantineCorruptData(phone);
 
     await launchApp(phone, DETAIL_ROUTES);
 
