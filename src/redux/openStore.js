@@ -5,8 +5,6 @@ import { startPhotoCopyCleanup } from "./startPhotoCopyCleanup";
 import { startSync } from "./startSync";
 import { startWidgetUpdates } from "./startWidgetUpdates";
 
-export { StoredDataError } from "../visits/StoredDataError";
-
 const BACKGROUND_TASKS = [
   startCompletionTracking,
   startNoteConflictCleanup,

@@ -3,6 +3,7 @@ import { pickInSettings, pressButton } from "../helpers/backupActions";
 import { buildBackupText } from "../helpers/buildBackupText";
 import { longPressMunicipality } from "../helpers/mapGestures";
 import { renderApp } from "../helpers/renderApp";
+import { unmarkInDetail } from "../helpers/unmarkInDetail";
 
 const MARKED_CODES = ["45168", "10037", "50297"];
 
@@ -17,8 +18,7 @@ test("after marking 3, unmarking 1 and importing an unknown code, every count sa
     await relaunchApp();
     await longPressMunicipality(municipalityCode);
   }
-  await pressButton(app.user, "Unmark");
-  await app.user.press(screen.getAllByRole("button", { name: "Unmark" }).at(-1));
+  await unmarkInDetail(app.user);
   await relaunchApp([{ name: "Settings" }]);
   const visits = [{ municipalityCode: "99999" }, { municipalityCode: MARKED_CODES[0], note: "Corpus" }];
   await pickInSettings(app, buildBackupText({ visits }));

@@ -6,6 +6,7 @@ import { pressButton } from "../helpers/backupActions";
 import { createTestAccount, syncDevices } from "../helpers/createTestAccount";
 import { setDeviceTimeZone } from "../helpers/deviceTimeZone";
 import { advanceTime, renderApp } from "../helpers/renderApp";
+import { unmarkInDetail } from "../helpers/unmarkInDetail";
 
 const TOLEDO_CODE = "45168";
 const content = { date: "2020-05-09", note: "Sunset", photos: [buildPhoto({ deleted: false })] };
@@ -63,8 +64,7 @@ test("a note typed just before leaving the app merges with the other device's ne
 
 test("Undo of an unmark that has synced restores the visit on the other device", async () => {
   const { user } = await renderSyncedDetail({ visits: [visit] });
-  await pressButton(user, "Unmark");
-  await pressButton(user, "Unmark");
+  await unmarkInDetail(user);
   await advanceTime(CHANGE_DEBOUNCE_MS);
   await syncDevices(otherDevice);
   expect(otherDevice.getVisit(TOLEDO_CODE)).toBeUndefined();

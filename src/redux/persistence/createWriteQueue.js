@@ -24,27 +24,27 @@ export function createWriteQueue({ writeValue, onDrained }) {
       }
     }
     if (isClosed) return;
-    if (hasFailed) retryTimer = setTimeout(drain, RETRY_DELAY_MS);
+    if (hasFailed) retryTimer = setTimeout(drainQueue, RETRY_DELAY_MS);
     onDrained(hasFailed);
   }
 
-  function drain() {
+  function drainQueue() {
     // An exception from onDrained must not block later writes.
     lastDrain = lastDrain.then(writePendingValues, writePendingValues);
     return lastDrain;
   }
 
   return {
-    drain,
+    drain: drainQueue,
     enqueue(key, value) {
       pendingValues.set(key, value);
-      return drain();
+      return drainQueue();
     },
     /** Makes a last attempt and stops retrying. */
     close() {
       isClosed = true;
       clearTimeout(retryTimer);
-      return drain();
+      return drainQueue();
     },
   };
 }
