@@ -4,6 +4,7 @@ import {
   moveRecordPhotoToFront,
   removeRecordPhoto,
   setRecordPhotoLocalFields,
+  unlinkRecordPhotoAsset,
 } from "../visits/photoEdits";
 import { updateVisit } from "./writeVisits";
 
@@ -23,6 +24,10 @@ export function movePhotoToFront({ municipalityCode, photoId }) {
   return updateVisit(municipalityCode, (record, now) =>
     record.deleted ? record : moveRecordPhotoToFront(record, photoId, now),
   );
+}
+
+export function unlinkPhotoAsset({ municipalityCode, photoId }) {
+  return updateVisit(municipalityCode, (record, now) => unlinkRecordPhotoAsset(record, photoId, now));
 }
 
 /** Sets fields that are never synced, also on a tombstone. An omitted field keeps its value. */

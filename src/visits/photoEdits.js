@@ -1,6 +1,6 @@
 // Write rules for the photos of one record. Each returns `record` itself when nothing changes.
 import { MAX_PHOTO_COUNT } from "./limits";
-import { supersedePhoto, upsertPhotos } from "./stampRecord";
+import { getEditTimestamp, supersedePhoto, upsertPhotos } from "./stampRecord";
 import { editRecord } from "./visitEdits";
 import { findPhoto, getLivePhotos, normalizePhoto } from "./visitRecord";
 
@@ -43,6 +43,12 @@ export function moveRecordPhotoToFront(record, photoId, now) {
 
   const otherPhotos = livePhotos.filter((photo) => photo.id !== photoId);
   return editPhoto(renumberPhotos(record, otherPhotos, 1), { ...livePhotos[photoIndex], order: 0 }, now);
+}
+
+/** A photo with no asset id shows its copy, whatever the library holds. */
+export function unlinkRecordPhotoAsset(record, photoId, now) {
+  const updatedAt = getEditTimestamp(record, now);
+  return upsertPhotos(record, [{ ...findPhoto(record, photoId), assetId: null, localAssetId: null, updatedAt }]);
 }
 
 /** Sets the fields that are never synced, with no timestamp. An undefined field keeps its value. */
