@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
+import { ActivityIndicator, Pressable, StyleSheet, useWindowDimensions } from "react-native";
 import { AppIcon } from "./AppIcon";
 import { AppText } from "./AppText";
 import {
@@ -10,6 +10,9 @@ import {
   spacing,
   useAppTheme,
 } from "./theme";
+
+// Above this font scale the label needs the whole width, so the icon is left out.
+const MAX_FONT_SCALE_WITH_ICON = 1.4;
 
 const VARIANT_COLORS = {
   primary: { background: "primaryFill", foreground: "onFill" },
@@ -32,7 +35,9 @@ export function AppButton({
   ...pressableProps
 }) {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const { background, foreground } = VARIANT_COLORS[variant];
+  const hasIcon = Boolean(icon) && !isBusy && fontScale <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <Pressable
       role="button"
@@ -50,7 +55,7 @@ export function AppButton({
       {...pressableProps}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isBusy ? <AppIcon name={icon} color={foreground} size={isCompact ? 18 : 22} /> : null}
+      {hasIcon && <AppIcon name={icon} color={foreground} size={isCompact ? 18 : 22} />}
       <AppText variant={isCompact ? "label" : "headline"} color={foreground} style={styles.label}>
         {label}
       </AppText>

@@ -9,7 +9,7 @@ export function Badge({ label, icon, tone = "neutral", style }) {
   const { background, foreground } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
-      {icon ? <AppIcon name={icon} color={foreground} size={14} /> : null}
+      {icon ? <AppIcon scalesWithText name={icon} color={foreground} size={14} /> : null}
       <AppText variant="caption" weight="700" color={foreground} style={styles.label}>
         {label}
       </AppText>

@@ -4,6 +4,7 @@ import { AppIcon } from "./AppIcon";
 export function CheckCircle({ isChecked }) {
   return (
     <AppIcon
+      scalesWithText
       name={isChecked ? "check-circle" : "checkbox-blank-circle-outline"}
       color={isChecked ? "primary" : "textMuted"}
       size={26}

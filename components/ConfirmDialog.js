@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: "box-none" },
   content: { gap: spacing.md, padding: 20 },
   actions: { flexDirection: "row", flexWrap: "wrap-reverse", gap: spacing.sm, marginTop: spacing.sm },
-  action: { flexGrow: 1, minWidth: 130, maxWidth: "100%" },
+  action: { flexGrow: 1, minWidth: "48%", maxWidth: "100%" },
 });

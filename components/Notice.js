@@ -23,7 +23,7 @@ export function Notice({
     <View
       style={[styles.notice, { backgroundColor: colors[background], borderColor: `${colors[foreground]}26` }, style]}
     >
-      <AppIcon name={icon} color={foreground} size={20} />
+      <AppIcon scalesWithText name={icon} color={foreground} size={20} />
       <View style={styles.content}>
         {title ? <AppText weight="600">{title}</AppText> : null}
         {message ? (

@@ -6,15 +6,10 @@ import { radius, useAppTheme } from "../theme";
 const FADE_DURATION_MS = 150;
 
 /** A square photo over a placeholder, which shows while the image loads, if it fails, and when `uri` is null. */
-export function PhotoThumbnail({ uri, size, accessibilityLabel, onError }) {
+export function PhotoThumbnail({ uri, size, onError }) {
   const { colors } = useAppTheme();
   return (
-    <View
-      accessible={Boolean(accessibilityLabel)}
-      role={accessibilityLabel ? "img" : undefined}
-      accessibilityLabel={accessibilityLabel}
-      style={[styles.tile, { width: size, height: size, backgroundColor: colors.track }]}
-    >
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: colors.track }]}>
       <AppIcon name="image-outline" color="textMuted" />
       {uri ? (
         <Image

@@ -1,11 +1,14 @@
 import { MAX_NOTE_LENGTH } from "../../src/visits/limits";
-import { buildSampleSummary } from "../buildSampleSummary";
 import { buildDetailScenario, PATONES_PHOTOS } from "../buildDetailScenario";
+import { buildSampleSummary } from "../buildSampleSummary";
 
 const TERRITORY_CODE = "54001";
 const GARGANTILLA_CODE = "28063";
 const TOLEDO_CODE = "45168";
 const TORRELAGUNA_CODE = "28151";
+
+// A bottom bar can cover the rest of the window.
+const MAX_VISIBLE_HEIGHT_RATIO = 0.85;
 
 const NOTE = "Slate houses, and lunch by the old washhouse.";
 const LONG_NOTE = "We left the car below and took the path up the ravine, past the threshing floors. "
@@ -31,6 +34,19 @@ function buildUnavailablePhotoScenario(photo, options) {
   return buildDetailScenario({ visit: { ...TWO_PHOTO_VISIT, photos: [firstPhoto, photo, thirdPhoto] }, ...options });
 }
 
+/** Scrolls to the text of `textKey` in a window where it is below MAX_VISIBLE_HEIGHT_RATIO. */
+function withTextInView(textKey, scenario) {
+  return {
+    ...scenario,
+    async play({ screen, t }) {
+      const element = await screen.findByText(t(textKey));
+      if (element.getBoundingClientRect().bottom > window.innerHeight * MAX_VISIBLE_HEIGHT_RATIO) {
+        element.scrollIntoView({ block: "center" });
+      }
+    },
+  };
+}
+
 // Unlike user.click, element.click leaves no keyboard focus ring in the screenshot.
 async function openDatePicker({ screen, t }) {
   const dateLabel = await screen.findByText(t("detail.date.label"));
@@ -54,7 +70,10 @@ export const detailScenarios = {
       counter.scrollIntoView({ block: "center" });
     },
   },
-  "detail-note-conflict": buildDetailScenario({ visit: { note: LONG_NOTE }, conflictingDraft: NOTE }),
+  "detail-note-conflict": withTextInView(
+    "detail.note.conflict.draft.keep",
+    buildDetailScenario({ visit: { note: LONG_NOTE }, conflictingDraft: NOTE }),
+  ),
   "detail-unmark-dialog": {
     ...buildDetailScenario({ visit: TWO_PHOTO_VISIT }),
     async play({ screen, t }) {
@@ -65,20 +84,38 @@ export const detailScenarios = {
     },
   },
 
-  "detail-five-photos": buildDetailScenario({ visit: FIVE_PHOTO_VISIT }),
-  "detail-missing-photo": buildUnavailablePhotoScenario(DELETED_PHOTO),
-  "detail-photo-not-on-device": buildUnavailablePhotoScenario(REMOTE_PHOTO),
+  "detail-five-photos": withTextInView("detail.photos.title", buildDetailScenario({ visit: FIVE_PHOTO_VISIT })),
+  "detail-missing-photo": withTextInView("detail.photos.deleted.label", buildUnavailablePhotoScenario(DELETED_PHOTO)),
+  "detail-photo-not-on-device": withTextInView(
+    "detail.photos.notOnDevice.label",
+    buildUnavailablePhotoScenario(REMOTE_PHOTO),
+  ),
+  "detail-photo-removed": {
+    ...buildUnavailablePhotoScenario(DELETED_PHOTO),
+    async play({ screen, user, t }) {
+      await user.click(await screen.findByText(t("detail.photos.remove")));
+    },
+  },
   "detail-photo-viewer": buildDetailScenario({ visit: FIVE_PHOTO_VISIT, viewedPhotoId: secondPhoto.id }),
   "detail-photo-viewer-missing": buildUnavailablePhotoScenario(DELETED_PHOTO, { viewedPhotoId: DELETED_PHOTO.id }),
 
-  "detail-suggestions": buildDetailScenario({ visit: TWO_PHOTO_VISIT }),
-  "detail-suggestions-none": buildDetailScenario({ municipalityCode: TORRELAGUNA_CODE }),
-  "detail-suggestions-denied": buildDetailScenario({ visit: TWO_PHOTO_VISIT, photoLibrary: { permission: "denied" } }),
+  "detail-suggestions": withTextInView(
+    "detail.suggestions.titleWithHint",
+    buildDetailScenario({ visit: TWO_PHOTO_VISIT }),
+  ),
+  "detail-suggestions-none": withTextInView(
+    "detail.suggestions.none",
+    buildDetailScenario({ municipalityCode: TORRELAGUNA_CODE }),
+  ),
+  "detail-suggestions-denied": withTextInView(
+    "detail.suggestions.denied",
+    buildDetailScenario({ visit: TWO_PHOTO_VISIT, photoLibrary: { permission: "denied" } }),
+  ),
 
   "detail-wikipedia-loading": buildWikipediaScenario("pending"),
-  "detail-wikipedia-with-image": buildWikipediaScenario("article"),
+  "detail-wikipedia-with-image": withTextInView("detail.wikipedia.license", buildWikipediaScenario("article")),
   "detail-wikipedia-without-image": buildWikipediaScenario("articleWithoutImage"),
-  "detail-wikipedia-offline": buildWikipediaScenario("offline"),
-  "detail-wikipedia-offline-cached": buildWikipediaScenario("offline", CACHED_SUMMARY),
+  "detail-wikipedia-offline": withTextInView("common.retry", buildWikipediaScenario("offline")),
+  "detail-wikipedia-offline-cached": withTextInView("common.retry", buildWikipediaScenario("offline", CACHED_SUMMARY)),
   "detail-wikipedia-no-article": buildWikipediaScenario("noArticle"),
 };

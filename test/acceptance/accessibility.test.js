@@ -1,13 +1,19 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { buildVisit } from "../../dev/sampleVisits";
 import { scenarios } from "../../dev/scenarios";
+import { detailScenarios } from "../../dev/scenarios/detailScenarios";
+import { exportFromSettings, pickInSettings, pressButton } from "../helpers/backupActions";
 import { advanceTime, renderApp } from "../helpers/renderApp";
+import { pressScanButton } from "../helpers/scanActions";
 import { showPlaceOnMap } from "../helpers/searchActions";
 import { unmarkInDetail } from "../helpers/unmarkInDetail";
 
 const LOAD_DURATION_MS = 1000;
 
-// The other scenarios need a browser for their actions, or fail on purpose.
-const STATIC_SCENARIOS = Object.entries(scenarios).filter(([, { play, prepare }]) => !play && !prepare);
+// The other scenarios need a browser for their actions, or fail on purpose. Detail's are complete before they scroll.
+const STATIC_SCENARIOS = Object.entries(scenarios).filter(
+  ([name, { play, prepare }]) => name in detailScenarios || (!play && !prepare),
+);
 
 function isControl({ type, props }) {
   // Pressable and the touchables set onClick on their host view.
@@ -29,18 +35,68 @@ function hasLabel(control) {
   );
 }
 
+function expectLabelledControls() {
+  const controls = screen.root.findAll(isControl);
+  const unlabelledControls = controls.filter((control) => !hasRole(control) || !hasLabel(control));
+
+  expect(controls.length).toBeGreaterThan(0);
+  expect(unlabelledControls.map(({ props }) => props.testID ?? props.style)).toEqual([]);
+}
+
 test.each(STATIC_SCENARIOS)("each control in scenario %s has a role and a label", async (name, scenario) => {
   await renderApp(scenario);
   await advanceTime(LOAD_DURATION_MS);
 
-  const controls = screen.root.findAll(isControl);
+  expectLabelledControls();
+});
 
-  expect(controls.length).toBeGreaterThan(0);
-  expect(
-    controls
-      .filter((control) => !hasRole(control) || !hasLabel(control))
-      .map(({ props }) => props.testID ?? props.style),
-  ).toEqual([]);
+describe("each control has a role and a label", () => {
+  function renderSettings() {
+    return renderApp({
+      storedState: { visits: [buildVisit({ municipalityCode: "45168" })] },
+      routes: [{ name: "Settings" }],
+    });
+  }
+
+  test.each([
+    ["the date picker", "detail-date-picker", /^Visit date/],
+    ["the unmark dialog", "detail-unmark-dialog", "Unmark"],
+    ["the delete dialog", "settings-sync-off", "Delete all data"],
+    ["the recovery dialog", "app-data-corrupt", "Open what can be read"],
+  ])("in %s", async (stateName, scenarioName, buttonName) => {
+    const { user } = await renderApp(scenarios[scenarioName]);
+
+    await pressButton(user, buttonName);
+
+    expectLabelledControls();
+  });
+
+  test("in the review of a scan", async () => {
+    const { user } = await renderApp(scenarios["scan-limited"]);
+
+    await pressScanButton(user);
+    await screen.findAllByRole("checkbox");
+
+    expectLabelledControls();
+  });
+
+  test("in the preview of a backup", async () => {
+    const app = await renderSettings();
+
+    await pickInSettings(app, await exportFromSettings(app));
+    await screen.findByText("Backup of 1 visit");
+
+    expectLabelledControls();
+  });
+
+  test("in the preview of a spreadsheet with an unclear row", async () => {
+    const app = await renderSettings();
+
+    await pickInSettings(app, "Municipality,Province\nPatones,Toledo", "Import CSV");
+    await screen.findByRole("radio");
+
+    expectLabelledControls();
+  });
 });
 
 describe("without a gesture on the map", () => {

@@ -161,7 +161,7 @@ describe("Replace", () => {
 
     await pressButton(app.user, "Replace");
 
-    expect(screen.getByRole("button", { name: "Removes: 3" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "To remove: 3" })).toBeOnTheScreen();
   });
 
   test("previews what a changed visit loses", async () => {
@@ -169,7 +169,7 @@ describe("Replace", () => {
     await pickInSettings(app, buildBackupText({ visits: [{ municipalityCode: TOLEDO_CODE }] }));
 
     await pressButton(app.user, "Replace");
-    await pressButton(app.user, "Changes: 1");
+    await pressButton(app.user, "To change: 1");
 
     expect(screen.getByText("Removes your note · Removes 1 photo")).toBeOnTheScreen();
   });
@@ -181,7 +181,7 @@ describe("Replace", () => {
     await confirmReplace(app.user);
     await advanceTime(120_000);
 
-    await pressButton(app.user, "Undo import");
+    await pressButton(app.user, "Undo");
 
     expect(await readStoredVisits(app)).toEqual(VISIT_CONTENTS);
     expect(app.services.photoFiles.findCopyUri(THUMB_PATH)).not.toBeNull();

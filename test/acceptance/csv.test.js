@@ -93,7 +93,7 @@ test("Undo removes the new visits and the filled-in note", async () => {
   const app = await renderPreview(["Cuenca;;", "Toledo;;Corpus"], [buildVisit({ municipalityCode: TOLEDO_CODE })]);
   await pressButton(app.user, "Import 2 visits");
 
-  await pressButton(app.user, "Undo import");
+  await pressButton(app.user, "Undo");
 
   expect(await readStoredVisits(app)).toMatchObject([{ municipalityCode: TOLEDO_CODE, note: "" }]);
 });

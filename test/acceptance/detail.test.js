@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { PATONES_PHOTOS } from "../../dev/buildDetailScenario";
 import { setDeviceTimeZone } from "../helpers/deviceTimeZone";
 import { renderDetail } from "../helpers/renderDetail";
@@ -26,6 +27,14 @@ describe("header and links", () => {
     await pressButton("Mark as visited");
 
     expect(screen.getByRole("button", { name: "Visit date, 12 Oct 2026" })).toBeOnTheScreen();
+  });
+
+  test("marking is announced to VoiceOver", async () => {
+    const { pressButton } = await renderDetail({ visit: null });
+
+    await pressButton("Mark as visited");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Patones marked as visited");
   });
 
   test("Show on map selects the municipality on the map", async () => {

@@ -5,6 +5,7 @@ import { NOTE_SAVE_DELAY_MS } from "../../src/features/detail/note/useNoteDraft"
 import { MAX_NOTE_LENGTH } from "../../src/visits/limits";
 import { advanceTime } from "../helpers/renderApp";
 import { renderDetail } from "../helpers/renderDetail";
+import { resizeWindow } from "../helpers/resizeWindow";
 
 const getNoteField = () => screen.getByLabelText("Note");
 
@@ -25,6 +26,14 @@ async function startPull({ services, setAppState }) {
     await advanceTime(0);
   };
 }
+
+test("the note keeps its focus when the window widens to two columns", async () => {
+  await renderWithDraft({ typedText: "Rain" });
+
+  await resizeWindow({ width: 1180, height: 820 });
+
+  expect(screen.getByText("4 / 2,000")).toBeOnTheScreen();
+});
 
 describe("a draft is saved", () => {
   test("after a pause, and not on each keystroke", async () => {

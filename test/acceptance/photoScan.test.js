@@ -179,7 +179,7 @@ test("Done returns to Settings, which shows the time of the scan", async () => {
 
   await pressScanButton(user, "Done");
 
-  expect(screen.getByText(/^Last scan 1[123] Oct 2026/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Last scan: 1[123] Oct 2026/)).toBeOnTheScreen();
 });
 
 test("a scan started from Detail returns there with suggestions", async () => {

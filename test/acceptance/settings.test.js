@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildVisit } from "../../dev/sampleVisits";
 import { renderApp } from "../helpers/renderApp";
 import { deleteAllDataInSettings } from "../helpers/settingsActions";
@@ -24,17 +24,17 @@ describe("sync", () => {
   });
 
   test("reads Off after the switch is turned off", async () => {
-    await renderSettings();
+    const { user } = await renderSettings();
 
-    fireEvent(screen.getByRole("switch", { name: "Sync with iCloud" }), "valueChange", false);
+    await user.press(screen.getByRole("switch", { name: "Sync with iCloud" }));
 
     expect(await screen.findByText("Off")).toBeOnTheScreen();
   });
 
   test("pushes the visits after the switch is turned on", async () => {
-    const { services } = await renderSettings({ settings: { syncEnabled: false } });
+    const { services, user } = await renderSettings({ settings: { syncEnabled: false } });
 
-    fireEvent(screen.getByRole("switch", { name: "Sync with iCloud" }), "valueChange", true);
+    await user.press(screen.getByRole("switch", { name: "Sync with iCloud" }));
     await screen.findByText(/Last synced/);
 
     expect([...services.syncStore.files.values()]).toMatchObject([{ visits: [{ note: NOTE }] }]);
@@ -80,7 +80,7 @@ describe("Delete all data", () => {
 test("the photo scan row shows the date of the last scan", async () => {
   await renderSettings({ settings: { lastScanAt: "2026-09-20T11:00:00.000Z" } });
 
-  expect(screen.getByRole("button", { name: /Run photo scan/ })).toHaveTextContent(/Last scan 20 Sep 2026/);
+  expect(screen.getByRole("button", { name: /Run photo scan/ })).toHaveTextContent(/Last scan: 20 Sep 2026/);
 });
 
 test.each([

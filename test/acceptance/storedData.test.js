@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildStoredEntries } from "../../dev/buildStoredEntries";
 import { buildVisit } from "../../dev/sampleVisits";
 import { advanceTime, renderApp } from "../helpers/renderApp";
@@ -93,9 +93,9 @@ test.each([
 
 describe("when storage refuses a write", () => {
   async function changeSetting() {
-    const { services } = await renderApp({ routes: [{ name: "Settings" }] });
+    const { services, user } = await renderApp({ routes: [{ name: "Settings" }] });
     services.storage.setFailingMethods(["setItem"]);
-    fireEvent(screen.getByRole("switch", { name: "Sync with iCloud" }), "valueChange", false);
+    await user.press(screen.getByRole("switch", { name: "Sync with iCloud" }));
     await advanceTime(1000);
     return services;
   }

@@ -12,7 +12,7 @@ import { getProvinceKind } from "../../geo/getProvinceKind";
 import { useFormatters } from "../../i18n/useFormatters";
 
 // Indexed by the number of silhouettes minus one.
-const SILHOUETTE_SIZES = [168, 120, 84];
+const SILHOUETTE_SIZES = [168, 120, 76];
 
 function getCardText(provinces, t, formatProvinceName) {
   if (provinces.length === 1) {

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Badge } from "../../../components/Badge";
 import { Silhouette } from "../../../components/maps/Silhouette";
-import { spacing } from "../../../components/theme";
+import { MAX_CONTENT_WIDTH, spacing } from "../../../components/theme";
 import { useContentStyle } from "../../../components/useContentStyle";
 import { useDataset } from "../../context/ServicesContext";
 import { useFormatters } from "../../i18n/useFormatters";
@@ -20,13 +20,14 @@ function selectTitleVariant(name) {
   return name.length > 20 || longestWordLength > 10 ? "largeTitle" : "numeral";
 }
 
-export function DetailHeader({ municipality, isVisited, backgroundColor }) {
+export function DetailHeader({ municipality, isVisited, backgroundColor, maxWidth }) {
   const { t } = useTranslation();
   const { formatProvinceName } = useFormatters();
   const { width, height, fontScale } = useWindowDimensions();
-  const { paddingHorizontal, paddingTop } = useContentStyle();
+  const { paddingHorizontal, paddingTop } = useContentStyle({ maxWidth });
   const dataset = useDataset();
   const provinceName = formatProvinceName(dataset.getProvince(municipality.provinceCode));
+  const titleVariant = width > MAX_CONTENT_WIDTH ? "numeral" : selectTitleVariant(municipality.name);
   const silhouetteSize = Math.min(MAX_SILHOUETTE_SIZE, (width * SILHOUETTE_WIDTH_RATIO) / Math.max(fontScale, 1));
 
   return (
@@ -41,7 +42,7 @@ export function DetailHeader({ municipality, isVisited, backgroundColor }) {
         <AppText variant="overline" color="textSecondary">
           {[provinceName, municipality.islandName].filter(Boolean).join(" · ")}
         </AppText>
-        <AppText role="heading" variant={selectTitleVariant(municipality.name)} style={styles.name}>
+        <AppText role="heading" variant={titleVariant} style={styles.name}>
           {municipality.name}
         </AppText>
         <View style={styles.badges}>

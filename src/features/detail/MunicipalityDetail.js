@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { interpolateColor } from "react-native-reanimated";
 import { useDispatch, useSelector } from "react-redux";
 import { AppButton } from "../../../components/AppButton";
@@ -8,7 +9,7 @@ import { BottomActionBar } from "../../../components/BottomActionBar";
 import { Card } from "../../../components/Card";
 import { RowDivider } from "../../../components/RowDivider";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
-import { useAppTheme } from "../../../components/theme";
+import { spacing, useAppTheme } from "../../../components/theme";
 import { useServices } from "../../context/ServicesContext";
 import { selectConflictingDraft } from "../../redux/noteConflictsSlice";
 import { markVisit, unmarkVisit } from "../../redux/visitActions";
@@ -20,6 +21,7 @@ import { NoteField } from "./note/NoteField";
 import { PhotosSection } from "./photos/PhotosSection";
 import { ProvinceLink } from "./ProvinceLink";
 import { UnmarkAction } from "./UnmarkAction";
+import { COLUMN_GAP, useDetailLayout } from "./useDetailLayout";
 import { useDetailNavigationBar } from "./useDetailNavigationBar";
 import { useUndoableDispatch } from "./useUndoableDispatch";
 import { VisitDateField } from "./VisitDateField";
@@ -42,6 +44,8 @@ export function MunicipalityDetail({ municipality }) {
   const noteFieldRef = useRef(null);
   const [editingTitle, setEditingTitle] = useState(null);
   const [isNameCovered, setIsNameCovered] = useState(false);
+  const { hasTwoColumns, maxWidth, columnWidth } = useDetailLayout(Boolean(visit));
+  const columnStyle = [styles.column, { width: columnWidth }];
 
   const tintRange = [colors.background, dataset.getProvince(provinceCode).colorHex];
   const headerColor = interpolateColor(PROVINCE_TINT_RATIO, [0, 1], tintRange, "RGB", { gamma: 1 });
@@ -56,6 +60,7 @@ export function MunicipalityDetail({ municipality }) {
   function handleMark() {
     dispatch(markVisit({ municipalityCode }));
     haptics.playMark();
+    AccessibilityInfo.announceForAccessibility(t("detail.marked", { name }));
   }
 
   function handleUnmark() {
@@ -68,28 +73,40 @@ export function MunicipalityDetail({ municipality }) {
   return (
     <>
       <ScreenScrollView
+        maxWidth={maxWidth}
         scrollEventThrottle={32}
         onScroll={(event) => setIsNameCovered(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
       >
-        <DetailHeader municipality={municipality} isVisited={Boolean(visit)} backgroundColor={headerColor} />
-        <FactTiles municipality={municipality} />
-        {visit && (
-          <>
-            <Card isPadded={false}>
-              <VisitDateField visit={visit} />
-              <RowDivider />
-              {conflictingDraft ? (
-                <NoteConflict visit={visit} draftNote={conflictingDraft} />
-              ) : (
-                <NoteField ref={noteFieldRef} visit={visit} onEditingTitleChange={setEditingTitle} />
-              )}
-            </Card>
-            <PhotosSection municipalityCode={municipalityCode} />
-          </>
-        )}
-        <WikipediaSection municipality={municipality} />
-        <ProvinceLink provinceCode={provinceCode} />
-        {visit && <UnmarkAction name={name} onUnmark={handleUnmark} />}
+        <DetailHeader
+          municipality={municipality}
+          isVisited={Boolean(visit)}
+          backgroundColor={headerColor}
+          maxWidth={maxWidth}
+        />
+        <View style={[styles.columns, hasTwoColumns && styles.row]}>
+          <View style={columnStyle}>
+            <FactTiles municipality={municipality} />
+            {visit && (
+              <>
+                <Card isPadded={false}>
+                  <VisitDateField visit={visit} />
+                  <RowDivider />
+                  {conflictingDraft ? (
+                    <NoteConflict visit={visit} draftNote={conflictingDraft} />
+                  ) : (
+                    <NoteField ref={noteFieldRef} visit={visit} onEditingTitleChange={setEditingTitle} />
+                  )}
+                </Card>
+                <PhotosSection municipalityCode={municipalityCode} width={columnWidth} />
+              </>
+            )}
+          </View>
+          <View style={columnStyle}>
+            <WikipediaSection municipality={municipality} />
+            <ProvinceLink provinceCode={provinceCode} />
+            {visit && <UnmarkAction name={name} onUnmark={handleUnmark} />}
+          </View>
+        </View>
       </ScreenScrollView>
       {!visit && (
         <BottomActionBar>
@@ -99,3 +116,9 @@ export function MunicipalityDetail({ municipality }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { gap: COLUMN_GAP },
+  row: { flexDirection: "row" },
+  column: { gap: spacing.md },
+});

@@ -22,7 +22,7 @@ export function ProvinceLink({ provinceCode }) {
       <ListRow
         hasChevron
         title={formatProvinceName(province)}
-        description={t("detail.provinceProgress", { visitedCount, totalCount })}
+        description={t("common.visitedOfTotal", { visitedCount, totalCount })}
         leading={<Silhouette dataset={dataset} provinceCode={provinceCode} size={36} isVisited={visitedCount > 0} />}
         // `pop` returns to a Province screen that is already in the stack, so the two screens cannot pile up.
         onPress={() => navigation.navigate("Province", { provinceCode }, { pop: true })}

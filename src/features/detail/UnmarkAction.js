@@ -16,13 +16,7 @@ export function UnmarkAction({ name, onUnmark }) {
 
   return (
     <Card isPadded={false}>
-      <ListRow
-        isDestructive
-        icon="map-marker-remove-outline"
-        title={t("detail.unmark.action")}
-        aria-hidden={isConfirming}
-        onPress={openDialog}
-      />
+      <ListRow isDestructive icon="map-marker-remove-outline" title={t("detail.unmark.action")} onPress={openDialog} />
       <ConfirmDialog
         isDestructive
         isVisible={isConfirming}

@@ -2,15 +2,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
+import { ScreenHeading } from "../../../components/ScreenHeading";
 import { spacing } from "../../../components/theme";
-import { ScanHeading } from "./ScanHeading";
 
 export function CandidateSectionHeader({ section: { title, message, candidates, selectedCount }, isFirst, onSelect }) {
   const { t } = useTranslation();
   const isAllSelected = selectedCount === candidates.length;
   return (
     <View style={!isFirst && styles.spaced}>
-      <ScanHeading title={title} message={message} />
+      <ScreenHeading title={title} message={message} />
       <View style={styles.controls}>
         <AppText isTabular variant="overline" color="textMuted">
           {t("photoScan.review.selected", { count: selectedCount })}

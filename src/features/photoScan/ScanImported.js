@@ -1,36 +1,34 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { AppButton } from "../../../components/AppButton";
+import { StyleSheet } from "react-native";
 import { Badge } from "../../../components/Badge";
-import { spacing } from "../../../components/theme";
+import { ImportSummary } from "../../../components/ImportSummary";
 import { useAnnouncement } from "../../../components/useAnnouncement";
-import { ScanHeading } from "./ScanHeading";
-import { ScanLayout } from "./ScanLayout";
-import { VisitedMapCard } from "./VisitedMapCard";
+import { VisitedMapCard } from "../../../components/VisitedMapCard";
+import { useDataset } from "../../context/ServicesContext";
+import { useDatasetSelector } from "../../context/useDatasetSelector";
+import { selectVisitedCodesByProvince } from "../../redux/progressSelectors";
 
 export function ScanImported({ visitCount, dateCount, onUndo, onDone }) {
   const { t } = useTranslation();
+  const dataset = useDataset();
+  const visitedCodesByProvince = useDatasetSelector(selectVisitedCodesByProvince);
   const datesText = t("photoScan.imported.dates", { count: dateCount });
   const title = visitCount === 0 && dateCount > 0 ? datesText : t("photoScan.imported.visits", { count: visitCount });
   useAnnouncement(title);
-  const actions = (
-    <View style={styles.actions}>
-      <AppButton variant="neutral" label={t("common.undo")} onPress={onUndo} style={styles.undo} />
-      <AppButton label={t("common.done")} onPress={onDone} style={styles.done} />
-    </View>
-  );
   return (
-    <ScanLayout actions={actions}>
-      <ScanHeading isCentered title={title} message={t("photoScan.imported.message")} />
+    <ImportSummary
+      title={title}
+      message={t("photoScan.imported.message")}
+      actionLabel={t("common.done")}
+      onAction={onDone}
+      onUndo={onUndo}
+    >
       {visitCount > 0 && dateCount > 0 && <Badge tone="success" icon="check" label={datesText} style={styles.badge} />}
-      <VisitedMapCard />
-    </ScanLayout>
+      <VisitedMapCard dataset={dataset} visitedCodesByProvince={visitedCodesByProvince} />
+    </ImportSummary>
   );
 }
 
 const styles = StyleSheet.create({
   badge: { alignSelf: "center" },
-  actions: { flexDirection: "row", flexWrap: "wrap-reverse", gap: spacing.sm },
-  undo: { flexGrow: 1 },
-  done: { flexGrow: 3 },
 });

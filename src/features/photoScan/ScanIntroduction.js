@@ -5,13 +5,13 @@ import { AppButton } from "../../../components/AppButton";
 import { AppIcon } from "../../../components/AppIcon";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
+import { CenteredLayout } from "../../../components/CenteredLayout";
 import { ListRow } from "../../../components/ListRow";
 import { RowDivider } from "../../../components/RowDivider";
+import { ScreenHeading } from "../../../components/ScreenHeading";
 import { useFormatters } from "../../i18n/useFormatters";
 import { selectSettings } from "../../redux/settingsSlice";
 import { MunicipalityTiles } from "./MunicipalityTiles";
-import { ScanHeading } from "./ScanHeading";
-import { ScanLayout } from "./ScanLayout";
 
 // Ronda, Patones and Comillas.
 const ARTWORK_CODES = ["29084", "28107", "39024"];
@@ -20,6 +20,7 @@ function FeatureRow({ icon, name }) {
   const { t } = useTranslation();
   return (
     <ListRow
+      accessible
       leading={<AppIcon name={icon} color="primary" size={24} />}
       title={t(`photoScan.introduction.${name}Title`)}
       description={t(`photoScan.introduction.${name}Description`)}
@@ -32,11 +33,15 @@ export function ScanIntroduction({ onStart }) {
   const { formatDateTime } = useFormatters();
   const { lastScanAt } = useSelector(selectSettings);
   return (
-    <ScanLayout
+    <CenteredLayout
       actions={<AppButton icon="image-search-outline" label={t("photoScan.introduction.start")} onPress={onStart} />}
     >
       <MunicipalityTiles municipalityCodes={ARTWORK_CODES} />
-      <ScanHeading isCentered title={t("photoScan.introduction.title")} message={t("photoScan.introduction.message")} />
+      <ScreenHeading
+        isCentered
+        title={t("photoScan.introduction.title")}
+        message={t("photoScan.introduction.message")}
+      />
       <Card isPadded={false}>
         <FeatureRow icon="shield-lock-outline" name="private" />
         <RowDivider />
@@ -49,7 +54,7 @@ export function ScanIntroduction({ onStart }) {
           {t("photoScan.introduction.lastScan", { dateTime: formatDateTime(lastScanAt) })}
         </AppText>
       ) : null}
-    </ScanLayout>
+    </CenteredLayout>
   );
 }
 

@@ -6,12 +6,12 @@ import { Card } from "../../../components/Card";
 import { ScreenScrollView } from "../../../components/ScreenScrollView";
 import { SectionTitle } from "../../../components/SectionTitle";
 import { spacing } from "../../../components/theme";
-import { useServices } from "../../context/ServicesContext";
+import { useOpenLink } from "../../context/useOpenLink";
 import { ATTRIBUTIONS } from "./attributions";
 
 export function AttributionsScreen() {
   const { t } = useTranslation();
-  const services = useServices();
+  const openLink = useOpenLink();
   return (
     <ScreenScrollView>
       <AppText color="textSecondary">{t("settings.attributions.introduction")}</AppText>
@@ -28,7 +28,7 @@ export function AttributionsScreen() {
                 role="link"
                 variant="secondary"
                 label={label}
-                onPress={() => services.links.openUrl(url)}
+                onPress={() => openLink(url)}
               />
             ))}
           </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { useDispatch, useSelector } from "react-redux";
 import { Card } from "../../../components/Card";
@@ -23,17 +23,24 @@ export function SyncCard() {
     <>
       <Card isPadded={false}>
         <ListRow
+          role="switch"
+          aria-checked={syncEnabled}
+          accessibilityLabel={t("settings.sync.switch")}
+          accessibilityHint={t("settings.sync.switchDescription")}
           icon="tablet-cellphone"
           title={t("settings.sync.switch")}
           description={t("settings.sync.switchDescription")}
           trailing={
-            <Switch
-              accessibilityLabel={t("settings.sync.switch")}
-              color={colors.primaryFill}
-              value={syncEnabled}
-              onValueChange={(isEnabled) => dispatch(setSyncEnabled(isEnabled))}
-            />
+            <View aria-hidden>
+              <Switch
+                accessibilityLabel={t("settings.sync.switch")}
+                color={colors.primaryFill}
+                value={syncEnabled}
+                onValueChange={(isEnabled) => dispatch(setSyncEnabled(isEnabled))}
+              />
+            </View>
           }
+          onPress={() => dispatch(setSyncEnabled(!syncEnabled))}
         />
         <RowDivider />
         <SyncStatusRow status={status} lastSyncedAt={lastSyncedAt} />

@@ -1,5 +1,4 @@
 export const common = {
-  back: "Back",
   cancel: "Cancel",
   close: "Close",
   dismissDialog: "Dismiss",
@@ -7,8 +6,10 @@ export const common = {
   retry: "Retry",
   undo: "Undo",
   openSettings: "Open Settings",
+  linkFailed: "The link couldn’t be opened.",
   visited: "Visited",
   notVisited: "Not visited",
+  visitedOfTotal: "{{visitedCount, integer}} of {{totalCount, integer}} visited",
   unknownDate: "No date",
   otherTerritories: "Other territories",
   people_one: "{{count, integer}} person",

@@ -1,8 +1,8 @@
 export const detail = {
   territory: "Territory",
   mark: "Mark as visited",
+  marked: "{{name}} marked as visited",
   showOnMap: "Show on map",
-  provinceProgress: "{{visitedCount, integer}} of {{totalCount, integer}} visited",
   facts: {
     population: "People",
     area: "Area",
@@ -94,6 +94,5 @@ export const detail = {
     readArticle: "Read article",
     imageCredit: "Image credit",
     license: "CC BY-SA",
-    linkFailed: "The link couldn’t be opened.",
   },
 };

@@ -9,7 +9,7 @@ export const settings = {
     unavailable: "Unavailable",
     unavailableHelp:
       "Lindes can’t reach your iCloud. Check that you are signed in and that iCloud Drive is on. Everything is still saved on this device.",
-    needsAppUpdate: "Another device has a newer version of Lindes. Update this one to receive its visits.",
+    needsAppUpdate: "Another device has a newer version of Lindes. Update the app here to receive its visits.",
     lastSync: "Last synced {{time}}",
     neverSynced: "Not synced yet",
     syncNow: "Sync now",
@@ -19,7 +19,7 @@ export const settings = {
   photos: {
     section: "Photos",
     scan: "Run photo scan",
-    lastScan: "Last scan {{time}}",
+    lastScan: "Last scan: {{time}}",
     neverScanned: "Find the places in your photos",
   },
   about: {
@@ -32,11 +32,11 @@ export const settings = {
     action: "Delete all data",
     title: "Delete all data?",
     message_zero:
-      "This deletes everything that Lindes has saved. Your photo library is not touched. It can’t be undone.",
+      "This deletes everything that Lindes has saved. Your photo library isn’t changed. This can’t be undone.",
     message_one:
-      "This deletes your visit, with its date, note and attached photos. Your photo library is not touched. It can’t be undone.",
+      "This deletes your visit, with its date, note and attached photos. Your photo library isn’t changed. This can’t be undone.",
     message_other:
-      "This deletes your {{count, integer}} visits, with their dates, notes and attached photos. Your photo library is not touched. It can’t be undone.",
+      "This deletes your {{count, integer}} visits, with their dates, notes and attached photos. Your photo library isn’t changed. This can’t be undone.",
     reach: {
       on: "Sync is on, so your visits are also deleted from iCloud and your other devices.",
       unavailable: "When iCloud is available again, these visits will also be deleted from your other devices.",

@@ -6,8 +6,8 @@ export const celebration = {
     provinces: "Provincias completadas",
   },
   title: {
-    provinces: "{{count, integer}} provincias de una vez",
-    territories: "{{count, integer}} territorios de una vez",
+    provinces: "{{count, integer}} provincias a la vez",
+    territories: "{{count, integer}} territorios a la vez",
   },
   message_one: "Te ha bastado con una visita.",
   message_other: "{{count, integer}} de {{count, integer}}. No te falta ni un rincón.",

@@ -1,14 +1,15 @@
 export const common = {
-  back: "Atrás",
   cancel: "Cancelar",
   close: "Cerrar",
-  dismissDialog: "Descartar",
+  dismissDialog: "Cerrar el aviso",
   done: "Listo",
   retry: "Reintentar",
   undo: "Deshacer",
   openSettings: "Abrir Ajustes",
+  linkFailed: "No se ha podido abrir el enlace.",
   visited: "Visitado",
   notVisited: "Sin visitar",
+  visitedOfTotal: "{{visitedCount, integer}} de {{totalCount, integer}} visitados",
   unknownDate: "Sin fecha",
   otherTerritories: "Otros territorios",
   people_one: "{{count, integer}} habitante",
@@ -26,7 +27,7 @@ export const common = {
   storedData: {
     title: "No se pueden abrir tus datos",
     corrupt: "Una parte está dañada. Lindes no ha cambiado nada. Exporta una copia para conservar todo lo que hay.",
-    readFailed: "El dispositivo no ha dejado leerlos. No se ha cambiado nada. Vuelve a intentarlo o reinícialo.",
+    readFailed: "Lindes no ha podido leerlos y no ha cambiado nada. Vuelve a intentarlo o reinicia el dispositivo.",
     newerVersion:
       "Los guardó una versión más reciente de Lindes. No se ha cambiado nada. Actualiza la app para abrirlos.",
     export: "Exportar datos en bruto",
@@ -47,6 +48,6 @@ export const common = {
   },
   writeFailure: {
     title: "Hay cambios sin guardar",
-    message: "Libera espacio en el dispositivo. Lindes lo reintenta mientras siga abierta.",
+    message: "Libera espacio en el dispositivo. La app seguirá intentándolo mientras esté abierta.",
   },
 };

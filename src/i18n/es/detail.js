@@ -1,15 +1,15 @@
 export const detail = {
   territory: "Territorio",
   mark: "Marcar como visitado",
+  marked: "Has marcado {{name}}",
   showOnMap: "Ver en el mapa",
-  provinceProgress: "{{visitedCount, integer}} de {{totalCount, integer}} visitados",
   facts: {
     population: "Población",
     area: "Superficie",
     altitude: "Altitud",
   },
   date: {
-    label: "Fecha de visita",
+    label: "Fecha",
     labelWithValue: "Fecha de visita, {{date}}",
     clear: "Quitar fecha",
     cleared: "Se ha quitado la fecha",
@@ -68,7 +68,8 @@ export const detail = {
     noAccess: {
       label: "Sin acceso",
       title: "Lindes no puede abrir esta foto",
-      message: "Analiza tus fotos o permite el acceso total en Ajustes y Lindes la buscará en este dispositivo.",
+      message:
+        "Busca en tus fotos o permite el acceso total en Ajustes para que Lindes la localice en este dispositivo.",
     },
   },
   suggestions: {
@@ -93,8 +94,7 @@ export const detail = {
     noArticle: "No hay ningún artículo sobre este lugar.",
     image: "Imagen del artículo sobre {{name}}",
     readArticle: "Leer artículo",
-    imageCredit: "Autoría de la imagen",
+    imageCredit: "Crédito de imagen",
     license: "CC BY-SA",
-    linkFailed: "No se ha podido abrir el enlace.",
   },
 };

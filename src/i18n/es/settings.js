@@ -10,7 +10,7 @@ export const settings = {
     unavailableHelp:
       "Lindes no puede acceder a tu iCloud. Comprueba que has iniciado sesión y que iCloud Drive está activado. Todo sigue guardado en este dispositivo.",
     needsAppUpdate:
-      "Otro dispositivo tiene una versión más reciente de Lindes. Actualiza este para recibir sus visitas.",
+      "Otro dispositivo tiene una versión más reciente de Lindes. Actualiza la app aquí para recibir sus visitas.",
     lastSync: "Última vez: {{time}}",
     neverSynced: "Aún sin sincronizar",
     syncNow: "Sincronizar ahora",
@@ -32,11 +32,11 @@ export const settings = {
   deleteAll: {
     action: "Borrar todos los datos",
     title: "¿Borrar todos los datos?",
-    message_zero: "Se borrará todo lo que Lindes ha guardado. Tu fototeca no se toca. No se puede deshacer.",
+    message_zero: "Se borrará todo lo que Lindes ha guardado. Tu fototeca no cambia. No se puede deshacer.",
     message_one:
-      "Se borrará tu visita, con su fecha, su nota y sus fotos adjuntas. Tu fototeca no se toca. No se puede deshacer.",
+      "Se borrará tu visita, con su fecha, su nota y sus fotos adjuntas. Tu fototeca no cambia. No se puede deshacer.",
     message_other:
-      "Se borrarán tus {{count, integer}} visitas, con sus fechas, notas y fotos adjuntas. Tu fototeca no se toca. No se puede deshacer.",
+      "Se borrarán tus {{count, integer}} visitas, con sus fechas, notas y fotos adjuntas. Tu fototeca no cambia. No se puede deshacer.",
     reach: {
       on: "La sincronización está activada: tus visitas también se borrarán de iCloud y de tus otros dispositivos.",
       unavailable:

@@ -5,7 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../../components/AppText";
 import { BottomActionBar } from "../../../../components/BottomActionBar";
 import { CardListItem } from "../../../../components/CardListItem";
+import { Notice } from "../../../../components/Notice";
+import { ScreenHeading } from "../../../../components/ScreenHeading";
 import { spacing } from "../../../../components/theme";
+import { useAnnouncement } from "../../../../components/useAnnouncement";
 import { useContentStyle } from "../../../../components/useContentStyle";
 import { GroupTabs } from "./GroupTabs";
 
@@ -22,20 +25,20 @@ export function ImportPreview({ title, subtitle, groups, initialGroupKey, action
   const [selectedKey, setSelectedKey] = useState(initialGroupKey);
   const nonEmptyGroups = groups.filter(({ items }) => items.length > 0);
   const group = nonEmptyGroups.find(({ key }) => key === selectedKey) ?? nonEmptyGroups[0];
+  useAnnouncement(title);
 
   const header = (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <AppText role="heading" variant="largeTitle">
-          {title}
-        </AppText>
-        <AppText color="textMuted">{subtitle}</AppText>
-      </View>
+      <ScreenHeading title={title} message={subtitle} />
       {children}
       <GroupTabs groups={groups} selectedKey={group?.key} onSelect={setSelectedKey} />
-      <AppText variant="caption" color="textMuted">
-        {t(`backup.groups.${group?.key ?? "none"}Hint`)}
-      </AppText>
+      {group ? (
+        <AppText variant="caption" color="textMuted">
+          {t(`backup.groups.${group.key}Hint`)}
+        </AppText>
+      ) : (
+        <Notice tone="neutral" message={t("backup.groups.noneHint")} />
+      )}
     </View>
   );
 
@@ -60,5 +63,4 @@ export function ImportPreview({ title, subtitle, groups, initialGroupKey, action
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  titles: { gap: 2 },
 });

@@ -34,11 +34,11 @@ export function MunicipalityRow({ municipalityCode, isVisited = true, details = 
     >
       {note ? (
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {note}
+          {joinTexts(note.split("\n"))}
         </AppText>
       ) : null}
       {effectText ? (
-        <AppText variant="caption" color="primary" weight="600">
+        <AppText variant="caption" color="textSecondary" weight="600">
           {effectText}
         </AppText>
       ) : null}

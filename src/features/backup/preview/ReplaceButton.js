@@ -39,7 +39,7 @@ export function ReplaceButton({ changedCount, removedCount, disabled, onConfirm 
         isVisible={step === "confirming"}
         isDestructive={isDestructive}
         title={t("backup.confirm.title")}
-        message={sentences.filter(Boolean).join("\n")}
+        message={sentences.filter(Boolean).join(" ")}
         confirmLabel={t("backup.confirm.action")}
         onConfirm={onConfirm}
         onCancel={() => setStep("idle")}

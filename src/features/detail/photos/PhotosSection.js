@@ -7,7 +7,6 @@ import { AppText } from "../../../../components/AppText";
 import { Card } from "../../../../components/Card";
 import { SectionTitle } from "../../../../components/SectionTitle";
 import { spacing, useAppTheme } from "../../../../components/theme";
-import { useContentStyle } from "../../../../components/useContentStyle";
 import { selectVisitPhotos } from "../../../redux/visitSelectors";
 import { MAX_PHOTO_COUNT } from "../../../visits/limits";
 import { AttachedPhotoTile } from "./AttachedPhotoTile";
@@ -18,13 +17,13 @@ import { usePhotoAttachment } from "./usePhotoAttachment";
 
 // The padding and the border of a Card.
 const CARD_INSET = spacing.lg + 1;
-const MIN_TILE_SIZE = 76;
+const MIN_TILE_SIZE = 88;
 // The grid has up to six tiles, five photos and the add button, so each of these counts fills its rows.
 const COLUMN_COUNTS = [6, 3, 2];
 
-function useGridLayout() {
-  const { width, fontScale } = useWindowDimensions();
-  const gridWidth = width - 2 * (useContentStyle().paddingHorizontal + CARD_INSET);
+function useGridLayout(cardWidth) {
+  const { fontScale } = useWindowDimensions();
+  const gridWidth = cardWidth - 2 * CARD_INSET;
   const layouts = COLUMN_COUNTS.map((columnCount) => ({
     columnCount,
     tileSize: Math.floor((gridWidth - (columnCount - 1) * spacing.sm) / columnCount),
@@ -72,10 +71,10 @@ function PendingPhotoTile({ size }) {
   );
 }
 
-export function PhotosSection({ municipalityCode }) {
+export function PhotosSection({ municipalityCode, width }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { columnCount, tileSize } = useGridLayout();
+  const { columnCount, tileSize } = useGridLayout(width);
   const photos = useSelector((state) => selectVisitPhotos(state, municipalityCode));
   const { pendingSources, isPicking, freeSlotCount, attachFromPicker, attachSuggestion } = usePhotoAttachment(
     municipalityCode,
@@ -127,6 +126,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", justifyContent: "space-between", padding: spacing.lg, paddingBottom: spacing.md },
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
   addTile: { gap: 2, padding: spacing.xs, borderWidth: 1, borderStyle: "dashed" },
-  fullWidthTile: { width: "100%", minHeight: MIN_TILE_SIZE },
+  fullWidthTile: { width: "100%", minHeight: 76 },
   addLabel: { textAlign: "center" },
 });

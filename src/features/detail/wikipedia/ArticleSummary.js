@@ -3,8 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { AppButton } from "../../../../components/AppButton";
 import { AppText } from "../../../../components/AppText";
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY, spacing } from "../../../../components/theme";
-import { showErrorToast } from "../../../../components/toasts";
-import { useServices } from "../../../context/ServicesContext";
+import { useOpenLink } from "../../../context/useOpenLink";
 import { ArticleImage } from "./ArticleImage";
 import { getImageFilePageUrl } from "./getImageFilePageUrl";
 
@@ -22,11 +21,7 @@ function CreditLink({ label, onPress }) {
 
 export function ArticleSummary({ name, summary: { extract, thumbnailUrl, pageUrl, fetchedAt } }) {
   const { t } = useTranslation();
-  const { links } = useServices();
-
-  function openUrl(url) {
-    links.openUrl(url).catch(() => showErrorToast(t("detail.wikipedia.linkFailed")));
-  }
+  const openLink = useOpenLink();
 
   return (
     <>
@@ -42,16 +37,18 @@ export function ArticleSummary({ name, summary: { extract, thumbnailUrl, pageUrl
           role="link"
           variant="text"
           label={t("detail.wikipedia.readArticle")}
-          onPress={() => openUrl(pageUrl)}
+          onPress={() => openLink(pageUrl)}
           style={styles.articleLink}
         />
-        {thumbnailUrl ? (
-          <CreditLink
-            label={t("detail.wikipedia.imageCredit")}
-            onPress={() => openUrl(getImageFilePageUrl(thumbnailUrl) ?? pageUrl)}
-          />
-        ) : null}
-        <CreditLink label={t("detail.wikipedia.license")} onPress={() => openUrl(LICENSE_URL)} />
+        <View style={styles.credits}>
+          {thumbnailUrl ? (
+            <CreditLink
+              label={t("detail.wikipedia.imageCredit")}
+              onPress={() => openLink(getImageFilePageUrl(thumbnailUrl) ?? pageUrl)}
+            />
+          ) : null}
+          <CreditLink label={t("detail.wikipedia.license")} onPress={() => openLink(LICENSE_URL)} />
+        </View>
       </View>
     </>
   );
@@ -60,6 +57,7 @@ export function ArticleSummary({ name, summary: { extract, thumbnailUrl, pageUrl
 const styles = StyleSheet.create({
   links: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, marginVertical: -spacing.sm },
   articleLink: { marginRight: "auto", paddingHorizontal: 0 },
+  credits: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
   credit: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   creditText: { textDecorationLine: "underline" },
   pressed: { opacity: PRESSED_OPACITY },

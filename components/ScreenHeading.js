@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { AppText } from "../../../components/AppText";
-import { spacing } from "../../../components/theme";
+import { AppText } from "./AppText";
+import { spacing } from "./theme";
 
-export function ScanHeading({ title, message, isCentered = false }) {
+export function ScreenHeading({ title, message, isCentered = false }) {
   const textStyle = isCentered && styles.centered;
   return (
     <View style={styles.heading}>

@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
-import { BottomActionBar } from "../../../components/BottomActionBar";
-import { ScreenScrollView } from "../../../components/ScreenScrollView";
-import { spacing } from "../../../components/theme";
+import { BottomActionBar } from "./BottomActionBar";
+import { ScreenScrollView } from "./ScreenScrollView";
+import { spacing } from "./theme";
 
 const MAX_WIDTH = 480;
 
 /** Centres `children` above a bar of `actions`. */
-export function ScanLayout({ actions, children }) {
+export function CenteredLayout({ actions, children }) {
   return (
     <>
       <ScreenScrollView isCentered maxWidth={MAX_WIDTH} contentContainerStyle={styles.content}>
