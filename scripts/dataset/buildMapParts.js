@@ -1,5 +1,5 @@
 import { FULL_DETAIL_LEVEL } from "../../src/geo/detailLevels";
-import { COARSEST_LEVEL } from "../../src/geo/frame/arcPaths";
+import { COARSEST_LEVEL, getArcPathPartName, STORED_PATH_LEVELS } from "../../src/geo/frame/arcPaths";
 import { getTilePartName } from "../../src/geo/frame/buildFrame";
 import { createDot } from "../../src/geo/frame/getDots";
 import { mergeRects } from "../../src/geo/frame/rects";
@@ -28,9 +28,11 @@ export function buildMapParts(_sourceData, dataset) {
     mapRects: buildMapRects(dataset),
     mapDots: DOT_PROVINCE_CODES.flatMap((code) => dataset.getProvinceMunicipalities(code)).map(createDot),
     mapLabels: buildMapLabels(dataset),
-    mapArcPaths: buildArcPathTable(dataset),
   };
-  // The coarsest tiles are joined from mapArcPaths.
+  for (const level of STORED_PATH_LEVELS) {
+    parts[getArcPathPartName(level)] = buildArcPathTable(dataset, level);
+  }
+  // The tiles of those levels are joined from the stored paths.
   const extendedDataset = { ...dataset, loadPart: (partName) => parts[partName] ?? dataset.loadPart(partName) };
   for (let level = FULL_DETAIL_LEVEL + 1; level <= COARSEST_LEVEL; level += 1) {
     parts[getTilePartName(level)] = buildMapTiles(extendedDataset, level);

@@ -121,6 +121,11 @@ function listSpellings(name) {
   );
 }
 
+/** Percent-encodes the characters outside ASCII, and the percent sign itself. */
+function encodeLabel(label) {
+  return label.normalize("NFC").replace(/%|\P{ASCII}/gu, encodeURIComponent);
+}
+
 function encodeRecords(places) {
   const offsetsByPlace = new Map();
   let records = "";
@@ -129,7 +134,7 @@ function encodeRecords(places) {
       throw new Error(`label must not contain a separator of the place index: ${JSON.stringify(place.label)}`);
     }
     offsetsByPlace.set(place, records.length);
-    records += encodeLine([place.label.normalize("NFC"), place.placeType, place.municipalityCode]);
+    records += encodeLine([encodeLabel(place.label), place.placeType, place.municipalityCode]);
   }
   return { records, offsetsByPlace };
 }

@@ -1,11 +1,12 @@
 import Flatbush from "flatbush";
 import simplify from "simplify-js";
-import { encodeArc, getArcIndex, NO_OWNER } from "../../src/geo/arcs";
+import { ARCS_PER_PART, getArcPartName } from "../../src/geo/arcParts";
+import { encodeArc, getArcIndex, NO_OWNER, roundToGridUnits } from "../../src/geo/arcs";
 import { calculateBbox, mergeBboxes } from "../../src/geo/bbox";
-import { DETAIL_LEVELS, getArcPartName } from "../../src/geo/detailLevels";
+import { DETAIL_LEVELS } from "../../src/geo/detailLevels";
 import { getLongitudeScale } from "../../src/geo/distance";
 import { packStrings } from "../../src/geo/packedStrings";
-import { normalizeGeometry, roundToGridUnits } from "./normalizeGeometry";
+import { normalizeGeometry } from "./normalizeGeometry";
 
 const TREE_NODE_SIZE = 8;
 
@@ -18,12 +19,27 @@ function simplifyArc(points, tolerance) {
 }
 
 function buildArcParts(arcs) {
-  return Object.fromEntries(
-    DETAIL_LEVELS.map(({ tolerance }, level) => [
-      getArcPartName(level),
-      packStrings(arcs.map((points) => encodeArc(simplifyArc(points, tolerance)))),
-    ]),
-  );
+  const parts = {};
+  DETAIL_LEVELS.forEach(({ tolerance }, level) => {
+    const encodedArcs = arcs.map((points) => encodeArc(simplifyArc(points, tolerance)));
+    for (let start = 0; start < arcs.length; start += ARCS_PER_PART) {
+      const partName = getArcPartName(level, start / ARCS_PER_PART);
+      parts[partName] = packStrings(encodedArcs.slice(start, start + ARCS_PER_PART));
+    }
+  });
+  return parts;
+}
+
+/** Returns each arc's box and the latitudes of its end points, as columns in grid units. */
+function buildArcExtents(arcs, arcBoxes) {
+  return {
+    wests: arcBoxes.map((bbox) => roundToGridUnits(bbox[0])),
+    souths: arcBoxes.map((bbox) => roundToGridUnits(bbox[1])),
+    easts: arcBoxes.map((bbox) => roundToGridUnits(bbox[2])),
+    norths: arcBoxes.map((bbox) => roundToGridUnits(bbox[3])),
+    startLatitudes: arcs.map((points) => roundToGridUnits(points[0][1])),
+    endLatitudes: arcs.map((points) => roundToGridUnits(points.at(-1)[1])),
+  };
 }
 
 /** Returns the municipality index to the left and to the right of each arc. */
@@ -68,10 +84,7 @@ export function buildTopologyParts(sourceData) {
   return {
     ...buildArcParts(arcs),
     arcAreas,
-    arcBoxes: arcBoxes.flat(),
-    arcExtents: arcs
-      .flatMap((points, index) => [...arcBoxes[index], points[0][1], points.at(-1)[1]])
-      .map(roundToGridUnits),
+    arcExtents: buildArcExtents(arcs, arcBoxes),
     arcNodes: buildArcNodes(endPoints),
     arcOwners: buildArcOwners(arcs.length, polygonsByMunicipality),
     municipalityBoxes: municipalityBoxes.flat(),

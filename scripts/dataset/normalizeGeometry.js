@@ -1,8 +1,4 @@
-import { getArcIndex, GRID_UNITS_PER_DEGREE, sumArcAreas } from "../../src/geo/arcs";
-
-export function roundToGridUnits(degrees) {
-  return Math.round(degrees * GRID_UNITS_PER_DEGREE);
-}
+import { getArcIndex, GRID_UNITS_PER_DEGREE, roundToGridUnits, sumArcAreas } from "../../src/geo/arcs";
 
 function roundPoint([longitude, latitude]) {
   return [roundToGridUnits(longitude) / GRID_UNITS_PER_DEGREE, roundToGridUnits(latitude) / GRID_UNITS_PER_DEGREE];

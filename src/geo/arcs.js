@@ -8,6 +8,10 @@ export const GRID_UNITS_PER_DEGREE = 10 ** DEGREE_PRECISION;
 /** The owner of an arc's side that faces the sea or another country. */
 export const NO_OWNER = -1;
 
+export function roundToGridUnits(degrees) {
+  return Math.round(degrees * GRID_UNITS_PER_DEGREE);
+}
+
 /** A directed arc is an arc index, or its bitwise complement when the arc is reversed, as in TopoJSON. */
 export function getArcIndex(directedArc) {
   return directedArc < 0 ? ~directedArc : directedArc;
@@ -16,13 +20,21 @@ export function getArcIndex(directedArc) {
 /** Returns the signed area of ring from each arc's share of it: positive when the ring is counterclockwise. */
 export function sumArcAreas(ring, arcAreas) {
   let area = 0;
-  for (const directedArc of ring) area += directedArc < 0 ? -arcAreas[~directedArc] : arcAreas[directedArc];
+  for (let index = 0; index < ring.length; index += 1) {
+    const directedArc = ring[index];
+    area += directedArc < 0 ? -arcAreas[~directedArc] : arcAreas[directedArc];
+  }
   return area;
 }
 
 /** Encodes [longitude, latitude] points. */
 export function encodeArc(points) {
   return polyline.encode(points, DEGREE_PRECISION);
+}
+
+/** The inverse of encodeArc. */
+export function decodeArcPoints(encodedArc) {
+  return polyline.decode(encodedArc, DEGREE_PRECISION);
 }
 
 function decodeFlatCoordinates(encodedArc, precision) {

@@ -5,8 +5,6 @@ import { parseMunicipalityPolygons } from "./getTopology";
 
 // This module works in grid units: Hermes stores an integer array element in 4 bytes and a fractional one in 20.
 
-// The arcExtents part holds six values per arc: west, south, east, north, first latitude, last latitude.
-const EXTENT_LENGTH = 6;
 const STEPS_PER_GRID_UNIT = 1024;
 const ON_BORDER = -1;
 
@@ -40,7 +38,7 @@ function countCrossings(coordinates, x, y) {
  * Crossing parity adds up over all of a municipality's arcs, which accounts for holes and exclaves.
  */
 export function createContainmentTest(dataset) {
-  const extents = dataset.loadPart("arcExtents");
+  const { wests, souths, easts, norths, startLatitudes, endLatitudes } = dataset.loadPart("arcExtents");
   const getCoordinates = createArcCache(dataset, FULL_DETAIL_LEVEL, decodeArcToGridUnits);
   const arcIndicesByCode = new Map();
 
@@ -58,13 +56,12 @@ export function createContainmentTest(dataset) {
     const y = convertToGridUnits(latitude);
     let crossingCount = 0;
     for (const arcIndex of getArcIndices(code)) {
-      const offset = arcIndex * EXTENT_LENGTH;
-      if (y < extents[offset + 1] || y > extents[offset + 3] || x > extents[offset + 2]) continue;
+      if (y < souths[arcIndex] || y > norths[arcIndex] || x > easts[arcIndex]) continue;
 
-      if (x < extents[offset]) {
+      if (x < wests[arcIndex]) {
         // The whole arc is east of the point, so its end points give the parity and it need not be decoded.
-        const startsNorth = extents[offset + 4] > y;
-        const endsNorth = extents[offset + 5] > y;
+        const startsNorth = startLatitudes[arcIndex] > y;
+        const endsNorth = endLatitudes[arcIndex] > y;
         if (startsNorth !== endsNorth) crossingCount += 1;
       } else {
         const arcCrossingCount = countCrossings(getCoordinates(arcIndex), x, y);

@@ -3,11 +3,13 @@ export function createDataset({ isSample, partLoaders }) {
   const partsByName = new Map();
 
   function loadPart(partName) {
-    if (!partsByName.has(partName)) {
+    let part = partsByName.get(partName);
+    if (part === undefined) {
       if (!partLoaders[partName]) throw new Error(`The dataset has no partName "${partName}". Run "npm run dataset".`);
-      partsByName.set(partName, partLoaders[partName]());
+      part = partLoaders[partName]();
+      partsByName.set(partName, part);
     }
-    return partsByName.get(partName);
+    return part;
   }
 
   const { codes, provinceCodes, provinces, communities } = loadPart("hierarchy");

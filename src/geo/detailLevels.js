@@ -18,7 +18,3 @@ export function getDetailLevel(maxErrorDegrees) {
   while (level > FULL_DETAIL_LEVEL && DETAIL_LEVELS[level].tolerance > maxErrorDegrees) level -= 1;
   return level;
 }
-
-export function getArcPartName(level) {
-  return `arcsLevel${level}`;
-}

@@ -1,30 +1,36 @@
 import { getTopology } from "./getTopology";
 
-/** Returns, for each group of polygons connected through shared arcs, the directed arcs that are not shared. */
-function collectGroupBoundaries(polygons) {
-  const polygonsByArc = new Map();
-  for (const polygon of polygons) {
-    for (const ring of polygon) {
-      for (const directedArc of ring) polygonsByArc.set(directedArc, polygon);
-    }
+function forEachArc(polygon, callback) {
+  for (let ringIndex = 0; ringIndex < polygon.length; ringIndex += 1) {
+    const ring = polygon[ringIndex];
+    for (let index = 0; index < ring.length; index += 1) callback(ring[index]);
   }
+}
+
+/**
+ * Returns a { members, boundaryArcs } for each group of polygons connected through shared arcs. boundaryArcs are the
+ * directed arcs that are not shared.
+ */
+function groupPolygons(polygons) {
+  const polygonsByArc = new Map();
+  polygons.forEach((polygon) => forEachArc(polygon, (directedArc) => polygonsByArc.set(directedArc, polygon)));
 
   const ungroupedPolygons = new Set(polygons);
-  const boundaries = [];
-  for (const firstPolygon of polygons) {
-    if (!ungroupedPolygons.delete(firstPolygon)) continue;
+  const groups = [];
+  polygons.forEach((firstPolygon) => {
+    if (!ungroupedPolygons.delete(firstPolygon)) return;
+    const members = [firstPolygon];
     const boundaryArcs = [];
-    const ringStack = [...firstPolygon];
-    while (ringStack.length > 0) {
-      for (const directedArc of ringStack.pop()) {
-        const neighbor = polygonsByArc.get(~directedArc);
-        if (neighbor === undefined) boundaryArcs.push(directedArc);
-        else if (ungroupedPolygons.delete(neighbor)) ringStack.push(...neighbor);
-      }
+    function addArc(directedArc) {
+      const neighbor = polygonsByArc.get(~directedArc);
+      if (neighbor === undefined) boundaryArcs.push(directedArc);
+      else if (ungroupedPolygons.delete(neighbor)) members.push(neighbor);
     }
-    boundaries.push(boundaryArcs);
-  }
-  return boundaries;
+    // addArc appends to members during this loop.
+    for (let index = 0; index < members.length; index += 1) forEachArc(members[index], addArc);
+    groups.push({ members, boundaryArcs });
+  });
+  return groups;
 }
 
 /** Chains directedArcs into rings. arcNodes holds the start and end node of each arc. */
@@ -32,11 +38,11 @@ function stitchRings(directedArcs, arcNodes) {
   const getStartNode = (directedArc) => arcNodes[directedArc < 0 ? ~directedArc * 2 + 1 : directedArc * 2];
 
   const outgoingArcsByNode = new Map();
-  for (const directedArc of directedArcs) {
+  directedArcs.forEach((directedArc) => {
     const node = getStartNode(directedArc);
     if (outgoingArcsByNode.has(node)) outgoingArcsByNode.get(node).push(directedArc);
     else outgoingArcsByNode.set(node, [directedArc]);
-  }
+  });
 
   // Every node has as many incoming as outgoing arcs, so a chain can only end at the node where it started.
   const rings = [];
@@ -65,10 +71,19 @@ export function dissolveMunicipalities(dataset, codes) {
   const { getMunicipalityPolygons, getRingArea } = getTopology(dataset);
   const arcNodes = dataset.loadPart("arcNodes");
 
-  const polygons = collectGroupBoundaries(codes.flatMap(getMunicipalityPolygons)).map((boundaryArcs) => {
+  const polygons = groupPolygons(codes.flatMap(getMunicipalityPolygons)).map(({ members, boundaryArcs }) => {
+    if (members.length === 1) return members[0];
     const [outerRing, ...innerRings] = sortByDescendingArea(stitchRings(boundaryArcs, arcNodes), getRingArea);
     // An inner ring with a positive area is a sliver where two neighbours overlap, not a hole.
     return [outerRing, ...innerRings.filter((ring) => getRingArea(ring) < 0)];
   });
   return sortByDescendingArea(polygons, (polygon) => getRingArea(polygon[0]));
+}
+
+/** The same for distinct codes of one province. The dataset stores the union of a whole province. */
+export function dissolveWithinProvince(dataset, codes) {
+  const province = dataset.getProvince(dataset.getProvinceCode(codes[0]));
+  return codes.length === province?.municipalityCount
+    ? getTopology(dataset).getProvincePolygons(province.code)
+    : dissolveMunicipalities(dataset, codes);
 }

@@ -18,16 +18,15 @@ function getCircleBbox({ latitude, longitude }, radius) {
   return [longitude - longitudeDelta, latitude - latitudeDelta, longitude + longitudeDelta, latitude + latitudeDelta];
 }
 
-/** Pairs each of indices with the distance from origin to its box in the flat array boxes, nearest first. */
-function sortByBoxDistance(indices, boxes, origin) {
+/** Pairs each of indices with the distance from origin to getBbox(index), nearest first. */
+function sortByBoxDistance(indices, getBbox, origin) {
   return indices
-    .map((index) => ({
-      index,
-      boxDistance: calculateDistance(origin, {
-        latitude: clampValue(origin.latitude, boxes[index * 4 + 1], boxes[index * 4 + 3]),
-        longitude: clampValue(origin.longitude, boxes[index * 4], boxes[index * 4 + 2]),
-      }),
-    }))
+    .map((index) => {
+      const bbox = getBbox(index);
+      const latitude = clampValue(origin.latitude, bbox[1], bbox[3]);
+      const longitude = clampValue(origin.longitude, bbox[0], bbox[2]);
+      return { index, boxDistance: calculateDistance(origin, { latitude, longitude }) };
+    })
     .sort((first, second) => first.boxDistance - second.boxDistance);
 }
 
@@ -55,7 +54,7 @@ function calculateLineDistance(coordinates, origin) {
 function calculateBorderDistance(topology, code, origin) {
   const arcIndices = topology.getMunicipalityPolygons(code).flat(2).map(getArcIndex);
   let distance = Infinity;
-  for (const { index, boxDistance } of sortByBoxDistance(arcIndices, topology.getArcBoxes(), origin)) {
+  for (const { index, boxDistance } of sortByBoxDistance(arcIndices, topology.getArcBbox, origin)) {
     if (boxDistance > distance) break;
     distance = Math.min(distance, calculateLineDistance(topology.getArcCoordinates(index, FULL_DETAIL_LEVEL), origin));
   }
@@ -65,12 +64,14 @@ function calculateBorderDistance(topology, code, origin) {
 function findNearestWithinRadius(dataset, origin, { radius, maxCount, isIncluded }) {
   const topology = getTopology(dataset);
   const codes = dataset.getMunicipalityCodes();
+  const boxes = dataset.loadPart("municipalityBoxes");
+  const getBbox = (index) => boxes.slice(index * 4, index * 4 + 4);
   const indices = topology
     .findMunicipalityIndices(getCircleBbox(origin, radius))
     .filter((index) => isIncluded(codes[index]));
 
   let matches = [];
-  for (const { index, boxDistance } of sortByBoxDistance(indices, dataset.loadPart("municipalityBoxes"), origin)) {
+  for (const { index, boxDistance } of sortByBoxDistance(indices, getBbox, origin)) {
     const distanceLimit = matches.length === maxCount ? matches[maxCount - 1].distance : radius;
     if (boxDistance > distanceLimit) break;
     const distance = calculateBorderDistance(topology, codes[index], origin);

@@ -1,6 +1,5 @@
 import Flatbush from "flatbush";
-import { decodeArc, getArcIndex, GRID_UNITS_PER_DEGREE, sumArcAreas } from "./arcs";
-import { calculateBbox } from "./bbox";
+import { decodeArc, getArcIndex, GRID_UNITS_PER_DEGREE, roundToGridUnits, sumArcAreas } from "./arcs";
 import { cachePerDataset } from "./cachePerDataset";
 import { createArcCache } from "./createArcCache";
 import { DETAIL_LEVELS } from "./detailLevels";
@@ -19,7 +18,6 @@ function createTopology(dataset) {
   const arcCaches = DETAIL_LEVELS.map((_, level) => createArcCache(dataset, level, decodeArc));
   const polygonsByCode = new Map();
   const getArcCoordinates = (arcIndex, level) => arcCaches[level](arcIndex);
-  const getArcBoxes = () => dataset.loadPart("arcBoxes");
   const getArcOwners = () => dataset.loadPart("arcOwners");
 
   function getMunicipalityPolygons(code) {
@@ -43,13 +41,19 @@ function createTopology(dataset) {
   }
 
   function getRingBbox(ring) {
-    const arcBoxes = getArcBoxes();
-    const corners = [];
-    for (const directedArc of ring) {
-      const offset = getArcIndex(directedArc) * 4;
-      corners.push(arcBoxes[offset], arcBoxes[offset + 1], arcBoxes[offset + 2], arcBoxes[offset + 3]);
+    const { wests, souths, easts, norths } = dataset.loadPart("arcExtents");
+    let west = Infinity;
+    let south = Infinity;
+    let east = -Infinity;
+    let north = -Infinity;
+    for (let index = 0; index < ring.length; index += 1) {
+      const arcIndex = getArcIndex(ring[index]);
+      if (wests[arcIndex] < west) west = wests[arcIndex];
+      if (souths[arcIndex] < south) south = souths[arcIndex];
+      if (easts[arcIndex] > east) east = easts[arcIndex];
+      if (norths[arcIndex] > north) north = norths[arcIndex];
     }
-    return calculateBbox(corners);
+    return [west, south, east, north].map((gridUnits) => gridUnits / GRID_UNITS_PER_DEGREE);
   }
 
   /** Returns square degrees, negative for a hole. */
@@ -59,8 +63,7 @@ function createTopology(dataset) {
 
   /** Returns the municipalities whose bbox intersects bbox, in code order. */
   function findMunicipalityIndices(bbox) {
-    const gridBbox = bbox.map((degrees) => Math.round(degrees * GRID_UNITS_PER_DEGREE));
-    return tree.search(...gridBbox).sort((first, second) => first - second);
+    return tree.search(...bbox.map(roundToGridUnits)).sort((first, second) => first - second);
   }
 
   return {
@@ -68,7 +71,7 @@ function createTopology(dataset) {
       return getArcOwners().length / 2;
     },
     getArcCoordinates,
-    getArcBoxes,
+    getArcBbox: (arcIndex) => getRingBbox([arcIndex]),
     getArcOwners,
     getMunicipalityPolygons,
     getProvincePolygons: (provinceCode) => JSON.parse(dataset.loadPart("provincePolygons")[provinceCode]),

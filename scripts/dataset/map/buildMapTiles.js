@@ -17,12 +17,11 @@ function createTiles(fragments, bboxes) {
 /** Returns the fragments of `level` by kind: the land by province, and the borders by cells of a square grid. */
 export function buildMapTiles(dataset, level) {
   const topology = getTopology(dataset);
-  const getArcBbox = (arcIndex) => topology.getArcBoxes().slice(arcIndex * 4, arcIndex * 4 + 4);
   const cellSize = Math.max(DETAIL_LEVELS[level].tolerance * TOLERANCES_PER_TILE, MIN_TILE_DEGREES);
 
   const arcIndicesByCell = {};
   for (let arcIndex = 0; arcIndex < topology.arcCount; arcIndex += 1) {
-    const [west, south, east, north] = getArcBbox(arcIndex);
+    const [west, south, east, north] = topology.getArcBbox(arcIndex);
     const cell = `${Math.floor((west + east) / 2 / cellSize)},${Math.floor((south + north) / 2 / cellSize)}`;
     arcIndicesByCell[cell] ??= [];
     arcIndicesByCell[cell].push(arcIndex);
@@ -39,7 +38,7 @@ export function buildMapTiles(dataset, level) {
     const arcIndices = arcIndicesByCell[cell];
     const fragmentsByKind = buildBorderFragments(dataset, arcIndices, level);
     for (const kind of BORDER_KINDS) {
-      tilesByKind[kind].push(...createTiles(fragmentsByKind[kind], arcIndices.map(getArcBbox)));
+      tilesByKind[kind].push(...createTiles(fragmentsByKind[kind], arcIndices.map(topology.getArcBbox)));
     }
   }
   return tilesByKind;

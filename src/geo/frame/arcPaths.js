@@ -1,13 +1,17 @@
 // An arc path is { x, y, endX, endY, commands, vertexCount }: a directed arc as relative SVG path data on a level's grid.
 
 import QuickLRU from "quick-lru";
-import { decodeArcToGridUnits, getArcIndex, GRID_UNITS_PER_DEGREE } from "../arcs";
+import { createEncodedArcReader } from "../arcParts";
+import { decodeArcPoints, getArcIndex, GRID_UNITS_PER_DEGREE } from "../arcs";
 import { cachePerDataset } from "../cachePerDataset";
-import { DETAIL_LEVELS, getArcPartName } from "../detailLevels";
+import { DETAIL_LEVELS } from "../detailLevels";
 import { getPackedString } from "../packedStrings";
 import { getInsetOffset, getMercatorY } from "../projection";
 
 export const COARSEST_LEVEL = DETAIL_LEVELS.length - 1;
+
+/** The dataset stores the arc paths of the levels that show the whole country: on an iPhone, and on an iPad. */
+export const STORED_PATH_LEVELS = [COARSEST_LEVEL, COARSEST_LEVEL - 1];
 
 const GRID_STEPS_PER_TOLERANCE = 3;
 const ARC_PATH_CACHE_SIZE = 20_000;
@@ -19,30 +23,42 @@ export function getGridStep(level) {
   return Math.max(DETAIL_LEVELS[level].tolerance / GRID_STEPS_PER_TOLERANCE, 1 / GRID_UNITS_PER_DEGREE);
 }
 
-/** Decodes and projects the shape that `directedArc` has at `level`, and rounds it to multiples of `gridStep`. */
-export function buildArcPath(dataset, directedArc, level, gridStep) {
-  const encodedArc = getPackedString(dataset.loadPart(getArcPartName(level)), getArcIndex(directedArc));
-  const units = decodeArcToGridUnits(encodedArc);
-  const { x: offsetX, y: offsetY } = getInsetOffset({
-    longitude: units[0] / GRID_UNITS_PER_DEGREE,
-    latitude: units[1] / GRID_UNITS_PER_DEGREE,
-  });
-  const lastOffset = units.length - 2;
-  const deltas = [];
-  let x = 0;
-  let y = 0;
-  for (let position = 0; position <= lastOffset; position += 2) {
-    const offset = directedArc < 0 ? lastOffset - position : position;
-    const nextX = Math.round((offsetX + units[offset] / GRID_UNITS_PER_DEGREE) / gridStep);
-    const nextY = Math.round((offsetY - getMercatorY(units[offset + 1] / GRID_UNITS_PER_DEGREE)) / gridStep);
-    if (nextX !== x || nextY !== y) {
-      deltas.push(nextX - x, nextY - y);
-      x = nextX;
-      y = nextY;
+export function getArcPathPartName(level) {
+  return `mapArcPathsLevel${level}`;
+}
+
+/** Returns buildArcPath(directedArc), which projects the arc's shape at `level` onto multiples of `gridStep`. */
+export function createArcPathBuilder(dataset, level, gridStep) {
+  const readEncodedArc = createEncodedArcReader(dataset, level);
+  const { round } = Math;
+
+  return function buildArcPath(directedArc) {
+    const points = decodeArcPoints(readEncodedArc(getArcIndex(directedArc)));
+    const lastIndex = points.length - 1;
+    const firstPoint = points[directedArc < 0 ? lastIndex : 0];
+    const { x: offsetX, y: offsetY } = getInsetOffset({ longitude: firstPoint[0], latitude: firstPoint[1] });
+    const deltas = new Array(lastIndex * 2);
+    let deltaCount = 0;
+    let x, y, endX, endY;
+    for (let index = 0; index <= lastIndex; index += 1) {
+      const point = points[directedArc < 0 ? lastIndex - index : index];
+      const nextX = round((offsetX + point[0]) / gridStep);
+      const nextY = round((offsetY - getMercatorY(point[1])) / gridStep);
+      if (index === 0) {
+        x = nextX;
+        y = nextY;
+      } else if (nextX !== endX || nextY !== endY) {
+        deltas[deltaCount] = nextX - endX;
+        deltas[deltaCount + 1] = nextY - endY;
+        deltaCount += 2;
+      }
+      endX = nextX;
+      endY = nextY;
     }
-  }
-  const commands = deltas.length > 2 ? `l${deltas.slice(2).join(" ")}` : "";
-  return { x: deltas[0], y: deltas[1], endX: x, endY: y, commands, vertexCount: deltas.length / 2 };
+    if (deltaCount < deltas.length) deltas.length = deltaCount;
+    const commands = deltaCount > 0 ? `l${deltas.join(" ")}` : "";
+    return { x, y, endX, endY, commands, vertexCount: deltaCount / 2 + 1 };
+  };
 }
 
 /** Entry 2i of `table` is arc i, and entry 2i + 1 is its reverse. */
@@ -55,27 +71,29 @@ function readStoredArcPath(table, directedArc) {
     endX: table.xs[reverseEntry],
     endY: table.ys[reverseEntry],
     commands: getPackedString(table.commands, entry),
-    vertexCount: table.vertexCounts[entry],
+    vertexCount: table.vertexCounts[getArcIndex(directedArc)],
   };
 }
 
 /**
- * Returns getArcPath(directedArc, isInFrame) for `level`. The dataset stores the paths of the coarsest level, which
- * the first frame draws. An arc outside the frame only closes a fill, so it takes its coarsest shape.
+ * Returns getArcPath(directedArc) for `level`. An arc for which isArcInView(arcIndex) is false only closes a fill, so
+ * it may take its coarsest shape.
  */
-export function createArcPathReader(dataset, level) {
-  if (level === COARSEST_LEVEL) {
-    const table = dataset.loadPart("mapArcPaths");
+export function createArcPathReader(dataset, level, isArcInView) {
+  if (STORED_PATH_LEVELS.includes(level)) {
+    const table = dataset.loadPart(getArcPathPartName(level));
     return (directedArc) => readStoredArcPath(table, directedArc);
   }
   const cache = getArcPathCache(dataset);
-  const gridStep = getGridStep(level);
+  const buildArcPath = createArcPathBuilder(dataset, level, getGridStep(level));
+  const buildCoarsestArcPath = createArcPathBuilder(dataset, COARSEST_LEVEL, getGridStep(level));
 
-  return function getArcPath(directedArc, isInFrame) {
-    const key = (directedArc * DETAIL_LEVELS.length + level) * 2 + (isInFrame ? 1 : 0);
+  return function getArcPath(directedArc) {
+    const isInView = isArcInView(getArcIndex(directedArc));
+    const key = (directedArc * DETAIL_LEVELS.length + level) * 2 + (isInView ? 1 : 0);
     let arcPath = cache.get(key);
     if (arcPath === undefined) {
-      arcPath = buildArcPath(dataset, directedArc, isInFrame ? level : COARSEST_LEVEL, gridStep);
+      arcPath = isInView ? buildArcPath(directedArc) : buildCoarsestArcPath(directedArc);
       cache.set(key, arcPath);
     }
     return arcPath;

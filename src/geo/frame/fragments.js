@@ -2,24 +2,29 @@
 // Only its start point depends on the frame, so its text can be cached or made at build time.
 // `view` is { level, bboxes }: a level of detail and the boxes, in true coordinates, that a frame shows.
 
-import { getArcIndex, NO_OWNER } from "../arcs";
+import { getArcIndex, NO_OWNER, roundToGridUnits } from "../arcs";
 import { dissolveMunicipalities } from "../dissolveMunicipalities";
 import { getTopology } from "../getTopology";
 import { createArcPathReader, getGridStep } from "./arcPaths";
 
 export const BORDER_KINDS = ["municipality", "province", "coast"];
 
-/** Tests the box at `index` of a flat [west, south, east, north, ...] array against each of `bboxes`. */
-export function isBoxInView(flatBoxes, index, bboxes) {
-  const offset = index * 4;
-  for (let bboxIndex = 0; bboxIndex < bboxes.length; bboxIndex += 1) {
-    const bbox = bboxes[bboxIndex];
-    const overlapsLongitudes = flatBoxes[offset] <= bbox[2] && flatBoxes[offset + 2] >= bbox[0];
-    if (overlapsLongitudes && flatBoxes[offset + 1] <= bbox[3] && flatBoxes[offset + 3] >= bbox[1]) {
+/** Tests a box against each of `bboxes`. Its edges are separate arguments, so that the caller allocates no array. */
+export function isBoxInView(west, south, east, north, bboxes) {
+  for (let index = 0; index < bboxes.length; index += 1) {
+    const bbox = bboxes[index];
+    if (west <= bbox[2] && east >= bbox[0] && south <= bbox[3] && north >= bbox[1]) {
       return true;
     }
   }
   return false;
+}
+
+/** Returns isArcInView(arcIndex), which tests the arc's box against each of `bboxes`. */
+function createArcVisibilityTest(dataset, bboxes) {
+  const { wests, souths, easts, norths } = dataset.loadPart("arcExtents");
+  const gridBboxes = bboxes.map((bbox) => bbox.map(roundToGridUnits));
+  return (arcIndex) => isBoxInView(wests[arcIndex], souths[arcIndex], easts[arcIndex], norths[arcIndex], gridBboxes);
 }
 
 /** Joins subpaths into one fragment with relative moves. Returns [] when there is nothing to draw. */
@@ -40,18 +45,23 @@ function joinSubpaths(subpaths) {
 
 /** Returns the fragments of `polygons`, without the rings that are smaller than one grid cell. */
 export function buildPolygonFragments(dataset, polygons, view) {
-  const { getArcBoxes, getRingArea } = getTopology(dataset);
-  const arcBoxes = getArcBoxes();
-  const getArcPath = createArcPathReader(dataset, view.level);
+  const { getRingArea } = getTopology(dataset);
+  const isArcInView = createArcVisibilityTest(dataset, view.bboxes);
+  const getArcPath = createArcPathReader(dataset, view.level, isArcInView);
   const minArea = getGridStep(view.level) ** 2;
 
   // A ring ends at its start point, so it needs no "z".
   function buildRingSubpath(ring) {
-    const arcPaths = ring.map((arc) => getArcPath(arc, isBoxInView(arcBoxes, getArcIndex(arc), view.bboxes)));
-    const { x, y } = arcPaths[0];
-    const commands = arcPaths.map((arcPath) => arcPath.commands).join("");
-    const vertexCount = arcPaths.reduce((count, arcPath) => count + arcPath.vertexCount - 1, 1);
-    return { x, y, endX: x, endY: y, commands, vertexCount };
+    let arcPath;
+    let commands = "";
+    let vertexCount = 1;
+    for (let index = 0; index < ring.length; index += 1) {
+      arcPath = getArcPath(ring[index]);
+      commands += arcPath.commands;
+      vertexCount += arcPath.vertexCount - 1;
+    }
+    const { endX, endY } = arcPath;
+    return { x: endX, y: endY, endX, endY, commands, vertexCount };
   }
 
   const rings = polygons.flat().filter((ring) => Math.abs(getRingArea(ring)) >= minArea);
@@ -62,7 +72,7 @@ export function buildPolygonFragments(dataset, polygons, view) {
 export function buildBorderFragments(dataset, arcIndices, level) {
   const codes = dataset.getMunicipalityCodes();
   const arcOwners = getTopology(dataset).getArcOwners();
-  const getArcPath = createArcPathReader(dataset, level);
+  const getArcPath = createArcPathReader(dataset, level, () => true);
 
   function getBorderKind(arcIndex) {
     const leftOwner = arcOwners[arcIndex * 2];
@@ -76,7 +86,7 @@ export function buildBorderFragments(dataset, arcIndices, level) {
 
   const subpathsByKind = { municipality: [], province: [], coast: [] };
   for (const arcIndex of arcIndices) {
-    const arcPath = getArcPath(arcIndex, true);
+    const arcPath = getArcPath(arcIndex);
     if (arcPath.commands !== "") {
       subpathsByKind[getBorderKind(arcIndex)].push(arcPath);
     }
@@ -86,10 +96,10 @@ export function buildBorderFragments(dataset, arcIndices, level) {
 
 /** Returns the land and border fragments of the municipalities in `codes`, keyed by kind. Each arc appears once. */
 export function buildMunicipalityFragments(dataset, codes, view) {
-  const { getArcBoxes, getMunicipalityPolygons } = getTopology(dataset);
-  const arcBoxes = getArcBoxes();
+  const { getMunicipalityPolygons } = getTopology(dataset);
+  const isArcInView = createArcVisibilityTest(dataset, view.bboxes);
   const arcIndices = new Set(codes.map(getMunicipalityPolygons).flat(3).map(getArcIndex));
-  const visibleArcIndices = [...arcIndices].filter((arcIndex) => isBoxInView(arcBoxes, arcIndex, view.bboxes));
+  const visibleArcIndices = [...arcIndices].filter(isArcInView);
   return {
     land: buildPolygonFragments(dataset, dissolveMunicipalities(dataset, codes), view),
     ...buildBorderFragments(dataset, visibleArcIndices, view.level),

@@ -1,5 +1,4 @@
-import { dissolveMunicipalities } from "../dissolveMunicipalities";
-import { getTopology } from "../getTopology";
+import { dissolveWithinProvince } from "../dissolveMunicipalities";
 import { buildPolygonFragments, isBoxInView } from "./fragments";
 import { doRectsIntersect, getViewPoint } from "./rects";
 
@@ -37,18 +36,18 @@ export function buildFillPath(dataset, frame, codes) {
   if (codes.length === 0) {
     return null;
   }
-  const province = dataset.getProvince(dataset.getProvinceCode(codes[0]));
-  if (!doRectsIntersect(dataset.loadPart("mapRects").provinceExtents[province.code], frame.rect)) {
+  const provinceRect = dataset.loadPart("mapRects").provinceExtents[dataset.getProvinceCode(codes[0])];
+  if (!doRectsIntersect(provinceRect, frame.rect)) {
     return null;
   }
   const boxes = dataset.loadPart("municipalityBoxes");
-  const visibleCodes = codes.filter((code) => isBoxInView(boxes, dataset.getMunicipalityIndex(code), frame.bboxes));
+  const visibleCodes = codes.filter((code) => {
+    const offset = dataset.getMunicipalityIndex(code) * 4;
+    return isBoxInView(boxes[offset], boxes[offset + 1], boxes[offset + 2], boxes[offset + 3], frame.bboxes);
+  });
   if (visibleCodes.length === 0) {
     return null;
   }
-  const polygons =
-    visibleCodes.length === province.municipalityCount
-      ? getTopology(dataset).getProvincePolygons(province.code)
-      : dissolveMunicipalities(dataset, visibleCodes);
+  const polygons = dissolveWithinProvince(dataset, visibleCodes);
   return buildPaths(frame, buildPolygonFragments(dataset, polygons, frame))[0] ?? null;
 }

@@ -19,9 +19,10 @@ export function getFrameLabels(dataset, frame) {
   const { left, top, right, bottom } = frame.rect;
   const { minScales, xs, ys, texts } = dataset.loadPart("mapLabels");
   const labels = [];
-  for (let index = 0; index < minScales.length && minScales[index] <= camera.scale; index += 1) {
+  const labelCount = xs.length;
+  for (let index = 0; index < labelCount; index += 1) {
     const x = xs[index];
-    if (x >= left && x <= right && ys[index] >= top && ys[index] <= bottom) {
+    if (x >= left && x <= right && ys[index] >= top && ys[index] <= bottom && minScales[index] <= camera.scale) {
       const lines = getPackedString(texts, index).split("\n");
       labels.push({ index, lines, ...getViewPoint({ x, y: ys[index] }, camera, size) });
     }
