@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable, StyleSheet, useWindowDimensions } from "react-native";
+import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
 import { AppIcon } from "./AppIcon";
 import { AppText } from "./AppText";
 import {
@@ -10,9 +10,7 @@ import {
   spacing,
   useAppTheme,
 } from "./theme";
-
-// Above this font scale the label needs the whole width, so the icon is left out.
-const MAX_FONT_SCALE_WITH_ICON = 1.4;
+import { useIsLargeText } from "./useIsLargeText";
 
 const VARIANT_COLORS = {
   primary: { background: "primaryFill", foreground: "onFill" },
@@ -35,9 +33,9 @@ export function AppButton({
   ...pressableProps
 }) {
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = VARIANT_COLORS[variant];
-  const hasIcon = Boolean(icon) && !isBusy && fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const hasIcon = Boolean(icon) && !isBusy && !isLargeText;
   return (
     <Pressable
       role="button"

@@ -3,13 +3,12 @@ import { AppText } from "./AppText";
 import { spacing } from "./theme";
 
 export function ScreenHeading({ title, message, isCentered = false }) {
-  const textStyle = isCentered && styles.centered;
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="largeTitle" style={textStyle}>
+      <AppText role="heading" variant="largeTitle" style={isCentered && styles.centeredTitle}>
         {title}
       </AppText>
-      <AppText color="textSecondary" style={textStyle}>
+      <AppText color="textSecondary" style={isCentered && styles.centeredMessage}>
         {message}
       </AppText>
     </View>
@@ -18,5 +17,6 @@ export function ScreenHeading({ title, message, isCentered = false }) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
-  centered: { textAlign: "center" },
+  centeredTitle: { textAlign: "center" },
+  centeredMessage: { width: "100%", maxWidth: 380, alignSelf: "center", textAlign: "center" },
 });

@@ -7,6 +7,7 @@ import { Badge } from "../../../components/Badge";
 import { getTintColor } from "../../../components/getTintColor";
 import { Silhouette } from "../../../components/maps/Silhouette";
 import { spacing, useAppTheme } from "../../../components/theme";
+import { useIsLargeText } from "../../../components/useIsLargeText";
 import { useDataset } from "../../context/ServicesContext";
 import { getProvinceKind } from "../../geo/getProvinceKind";
 import { useFormatters } from "../../i18n/useFormatters";
@@ -38,6 +39,7 @@ export function CelebrationCard({ provinces, onShare, onDismiss }) {
   const { formatProvinceName } = useFormatters();
   const { colors } = useAppTheme();
   const dataset = useDataset();
+  const badgeIcon = useIsLargeText() ? null : "check-decagram";
   const drawnProvinces = provinces.slice(0, SILHOUETTE_SIZES.length);
   const { badgeLabel, title, message } = getCardText(provinces, t, formatProvinceName);
   const backgroundColor = provinces.length === 1 ? getTintColor(provinces[0].colorHex) : colors.fill;
@@ -55,7 +57,7 @@ export function CelebrationCard({ provinces, onShare, onDismiss }) {
         ))}
       </View>
       <View style={styles.body}>
-        <Badge tone="warning" icon="check-decagram" label={badgeLabel} style={styles.badge} />
+        <Badge tone="warning" icon={badgeIcon} label={badgeLabel} style={styles.badge} />
         <AppText role="heading" variant="largeTitle" style={styles.centered}>
           {title}
         </AppText>

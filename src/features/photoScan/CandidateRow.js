@@ -5,6 +5,7 @@ import { CardListItem } from "../../../components/CardListItem";
 import { CheckCircle } from "../../../components/CheckCircle";
 import { ListRow } from "../../../components/ListRow";
 import { PhotoThumbnail } from "../../../components/media/PhotoThumbnail";
+import { useIsLargeText } from "../../../components/useIsLargeText";
 import { useServices } from "../../context/ServicesContext";
 import { useFormatters } from "../../i18n/useFormatters";
 
@@ -24,6 +25,7 @@ export const CandidateRow = memo(function CandidateRow({ candidate, isSelected, 
   const { t } = useTranslation();
   const { formatVisitDate } = useFormatters();
   const { dataset, photoLibrary } = useServices();
+  const isLargeText = useIsLargeText();
   const { name } = dataset.getMunicipality(candidate.municipalityCode);
   const facts = [formatVisitDate(candidate.date), t("photoScan.review.photos", { count: candidate.photoCount })];
   const remark = getRemark(candidate, t, formatVisitDate);
@@ -35,7 +37,9 @@ export const CandidateRow = memo(function CandidateRow({ candidate, isSelected, 
         accessibilityLabel={[name, ...facts, remark?.text].filter(Boolean).join(", ")}
         title={name}
         description={facts.join(" · ")}
-        leading={<PhotoThumbnail uri={photoLibrary.getAssetUri(candidate.assetId)} size={THUMBNAIL_SIZE} />}
+        leading={
+          !isLargeText && <PhotoThumbnail uri={photoLibrary.getAssetUri(candidate.assetId)} size={THUMBNAIL_SIZE} />
+        }
         trailing={<CheckCircle isChecked={isSelected} />}
         onPress={() => onSelect([candidate], !isSelected)}
       >

@@ -8,8 +8,8 @@ import { Silhouette } from "../../../components/maps/Silhouette";
 import { radius, spacing, useAppTheme } from "../../../components/theme";
 import { useDataset } from "../../context/ServicesContext";
 
-const IMAGE_SIZE = 88;
-const SILHOUETTE_SIZE = 64;
+const IMAGE_SIZE = 80;
+const SILHOUETTE_SIZE = 60;
 
 const MunicipalityTile = memo(function MunicipalityTile({ municipalityCode, style }) {
   const dataset = useDataset();
@@ -46,7 +46,7 @@ export function MunicipalityTiles({ municipalityCodes }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", justifyContent: "center", paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  row: { flexDirection: "row", justifyContent: "center", paddingTop: spacing.sm, paddingBottom: 20 },
   tile: { gap: 6, padding: 6, borderRadius: radius.tile },
   image: { width: IMAGE_SIZE, height: IMAGE_SIZE, alignItems: "center", justifyContent: "center", borderRadius: 7 },
   name: { width: IMAGE_SIZE, height: 18, paddingHorizontal: spacing.sm, textAlign: "center" },

@@ -43,7 +43,7 @@ export function PhotoScanScreen({ navigation }) {
     case "failed":
       return (
         <ScanMessage
-          icon="image-broken-variant"
+          icon="image-off-outline"
           tone="danger"
           title={t("photoScan.failed.title")}
           message={t("photoScan.failed.message")}

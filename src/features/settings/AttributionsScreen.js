@@ -18,8 +18,12 @@ export function AttributionsScreen() {
       {ATTRIBUTIONS.map(({ id, credit, links }) => (
         <Card key={id} style={styles.card}>
           <SectionTitle>{t(`settings.attributions.${id}.title`)}</SectionTitle>
-          {credit && <AppText weight="600">{credit}</AppText>}
-          <AppText color="textSecondary">{t(`settings.attributions.${id}.source`)}</AppText>
+          <AppText>{t(`settings.attributions.${id}.source`)}</AppText>
+          {credit && (
+            <AppText variant="caption" color="textSecondary" accessibilityLanguage="es">
+              {credit}
+            </AppText>
+          )}
           <View style={styles.links}>
             {links.map(({ label, url }) => (
               <AppButton

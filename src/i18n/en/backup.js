@@ -3,7 +3,7 @@ export const backup = {
     exportJson: "Export JSON",
     exportJsonHint: "Back up your visits, without the photo files",
     importJson: "Import JSON",
-    importJsonHint: "Restore a backup, after seeing what changes",
+    importJsonHint: "Preview a backup, then restore it",
     exportCsv: "Export CSV",
     exportCsvHint: "For Excel, Numbers or Google Sheets",
     importCsv: "Import CSV",

@@ -1,10 +1,10 @@
 export const photoScan = {
   introduction: {
-    title: "Let your photos fill in your map",
+    title: "Let your photos fill in your\u00a0map",
     message: "Lindes reads where and when each one was taken, and finds years of past trips.",
     privateTitle: "Runs on this device only",
     privateDescription: "No photo or location is uploaded.",
-    datesTitle: "Dates come with it",
+    datesTitle: "Dates included",
     datesDescription: "Each visit is dated by your first photo.",
     reviewTitle: "You have the last word",
     reviewDescription: "Nothing is marked until you review the list.",

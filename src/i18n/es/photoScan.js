@@ -17,12 +17,12 @@ export const photoScan = {
       "Para buscar en ellas, permite el acceso a Fotos en Ajustes. Puedes seguir marcando municipios en el mapa.",
   },
   limited: {
-    title: "Solo se revisan las fotos que has permitido",
-    message: "Elige más, o da acceso total en Ajustes para encontrar todos tus viajes.",
+    title: "Solo se revisan las fotos permitidas",
+    message: "Elige más o da acceso total en Ajustes para encontrar todos tus viajes.",
     chooseMore: "Elegir más fotos",
   },
   progress: {
-    title: "Buscando en tus fotos",
+    title: "Buscando tus viajes",
     label: "Progreso de la búsqueda",
     processed_one: "{{processedCount, integer}} de {{count, integer}} foto",
     processed_other: "{{processedCount, integer}} de {{count, integer}} fotos",
@@ -37,7 +37,7 @@ export const photoScan = {
     resume: "Seguir buscando",
   },
   failed: {
-    title: "No se ha podido terminar la búsqueda",
+    title: "La búsqueda ha fallado",
     message: "No se ha marcado nada. Comprueba que queda espacio en el dispositivo y vuelve a intentarlo.",
   },
   nothingNew: {
