@@ -1,5 +1,5 @@
 import { cachePerDataset } from "../../../geo/cachePerDataset";
-import { dissolveMunicipalities } from "../../../geo/dissolveMunicipalities";
+import { dissolveWithinProvince } from "../../../geo/dissolveMunicipalities";
 import { getTopology } from "../../../geo/getTopology";
 import { buildShapes } from "./buildShapes";
 
@@ -80,6 +80,6 @@ function buildFills(visitedCodesByProvince, buildProvinceShapes) {
 
 /** A province's `codes` array keeps its identity until one of its visits changes, so a mark dissolves one province. */
 function getDissolvedPolygons(dataset, codes) {
-  if (!dissolvedPolygonsByCodes.has(codes)) dissolvedPolygonsByCodes.set(codes, dissolveMunicipalities(dataset, codes));
+  if (!dissolvedPolygonsByCodes.has(codes)) dissolvedPolygonsByCodes.set(codes, dissolveWithinProvince(dataset, codes));
   return dissolvedPolygonsByCodes.get(codes);
 }
