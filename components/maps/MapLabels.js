@@ -20,7 +20,7 @@ export const MapLabels = memo(function MapLabels({ dataset, frame, colors }) {
   );
   return (
     <G fontFamily={MAP_FONT_FAMILY} fontSize={LABEL_FONT_SIZE} fontWeight="600" textAnchor="middle">
-      <G fill={colors.landFill} stroke={colors.landFill} strokeOpacity={0.85} strokeWidth={2.5} strokeLinejoin="round">
+      <G fill={colors.landFill} stroke={colors.landFill} strokeWidth={3} strokeLinejoin="round">
         {texts}
       </G>
       <G testID="map-labels" fill={colors.text}>

@@ -33,7 +33,7 @@ export const here = {
     message: "Parece que estás en el extranjero o en el mar.",
   },
   nearby: {
-    title: "Los más cercanos por visitar",
+    title: "Cerca y sin visitar",
     distance: "a {{distance}}",
   },
 };

@@ -8,6 +8,9 @@ import { radius, spacing } from "../../../../components/theme";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { HEADER_HEIGHT } from "../getMapLayout";
 
+// The caption stops growing with the title above it, so that it stays the smaller of the two.
+const MAX_CAPTION_FONT_SCALE = 1.6;
+
 export function ProgressHeader({ progress, onShare }) {
   const { t } = useTranslation();
   const { formatInteger, formatPercentage } = useFormatters();
@@ -29,7 +32,13 @@ export function ProgressHeader({ progress, onShare }) {
               {` / ${formatInteger(totalCount)}`}
             </AppText>
           </AppText>
-          <AppText variant="caption" weight="500" color="textMuted" isTabular>
+          <AppText
+            variant="caption"
+            weight="500"
+            color="textMuted"
+            isTabular
+            maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+          >
             {t("map.progress.caption", { percentage })}
           </AppText>
         </View>
