@@ -39,7 +39,7 @@ export function PlaceRow({ place, query, onPress }) {
       }
       title={query === "" ? title : <HighlightedLabel label={title} query={query} />}
       description={`${typeText} · ${provinceName}`}
-      trailing={isVisited && <AppIcon name="check-circle" color="successFill" size={20} />}
+      trailing={isVisited && <AppIcon name="check-circle" color="successFill" size={20} scalesWithText />}
       onPress={onPress}
     />
   );

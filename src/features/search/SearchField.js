@@ -10,7 +10,7 @@ import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, useAppTheme } from "..
 
 // Longer than any place name.
 const MAX_QUERY_LENGTH = 200;
-// In a window narrower than this times the font scale, Cancel is an icon and the placeholder is one word.
+// In a window narrower than this times the font scale, Cancel is a back arrow and the placeholder is one word.
 const MIN_REGULAR_WIDTH = 340;
 
 function renderSearchIcon() {
@@ -43,6 +43,9 @@ export function SearchField({ query, paddingHorizontal, onChangeQuery, onSubmit,
 
   return (
     <View style={[styles.bar, { paddingHorizontal, paddingTop: top + spacing.sm }]}>
+      {isNarrow && (
+        <IconAction icon="chevron-left" label={t("common.cancel")} size={32} onPress={onCancel} style={styles.back} />
+      )}
       <Searchbar
         ref={inputRef}
         accessibilityLabel={t("search.fieldLabel")}
@@ -67,9 +70,7 @@ export function SearchField({ query, paddingHorizontal, onChangeQuery, onSubmit,
         style={[styles.field, { backgroundColor: colors.track }]}
         inputStyle={[styles.input, { color: colors.text }]}
       />
-      {isNarrow ? (
-        <IconAction icon="close" label={t("common.cancel")} size={28} onPress={onCancel} style={styles.cancel} />
-      ) : (
+      {!isNarrow && (
         <AppButton label={t("common.cancel")} variant="text" isCompact onPress={onCancel} style={styles.cancel} />
       )}
     </View>
@@ -80,5 +81,6 @@ const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", paddingBottom: spacing.sm },
   field: { flex: 1, borderRadius: radius.tile },
   input: { minHeight: MIN_TOUCH_SIZE, marginLeft: -spacing.sm, fontSize: 17 },
+  back: { marginLeft: -spacing.md },
   cancel: { marginRight: -spacing.md },
 });
