@@ -109,7 +109,7 @@ describe("Share image", () => {
     const { services, user } = await renderShare({ standIns: { viewCapture: { isPending: true } } });
     await pressShareImage(user);
 
-    await user.press(screen.getByRole("button", { name: "Preparing the image…" }));
+    await user.press(screen.getByRole("button", { name: "Preparing…" }));
 
     expect(services.viewCapture.requestedSizes).toHaveLength(1);
   });

@@ -23,10 +23,10 @@ const BARS_HEIGHT = 148;
 const CONTROLS_HEIGHT = 112;
 
 /** Sizes the preview so that it and the controls fit without scrolling at the default text size. */
-function useShareLayout() {
+function useShareLayout({ hasScopeChoice }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const hasTwoColumns = width >= TWO_COLUMN_WIDTH && width > height;
+  const hasTwoColumns = hasScopeChoice && width >= TWO_COLUMN_WIDTH && width > height;
   const maxWidth = hasTwoColumns ? TWO_COLUMN_WIDTH : undefined;
   const availableWidth = width - 2 * useContentStyle({ maxWidth }).paddingHorizontal;
   const availableHeight = height - insets.top - insets.bottom - BARS_HEIGHT - (hasTwoColumns ? 0 : CONTROLS_HEIGHT);
@@ -38,11 +38,13 @@ export function ShareScreen({ route }) {
   const initialProvinceCode = route.params?.provinceCode ?? null;
   const { t } = useTranslation();
   const { dark } = useAppTheme();
-  const { hasTwoColumns, maxWidth, previewWidth } = useShareLayout();
   const { imageRef, status, shareImage } = useShareImage();
   const scopes = useShareScopes(initialProvinceCode);
+  const hasScopeChoice = scopes.length > 1;
+  const { hasTwoColumns, maxWidth, previewWidth } = useShareLayout({ hasScopeChoice });
   const [provinceCode, setProvinceCode] = useState(initialProvinceCode);
-  const [themeName, setThemeName] = useState(dark ? "dark" : "light");
+  const [chosenThemeName, setChosenThemeName] = useState(null);
+  const themeName = chosenThemeName ?? (dark ? "dark" : "light");
   const scope = scopes.find((candidate) => candidate.provinceCode === provinceCode) ?? scopes[0];
 
   return (
@@ -58,9 +60,9 @@ export function ShareScreen({ route }) {
           <SegmentedControl
             options={Object.keys(IMAGE_THEMES).map((value) => ({ value, label: t(`share.${value}`) }))}
             value={themeName}
-            onChange={setThemeName}
+            onChange={setChosenThemeName}
           />
-          {scopes.length > 1 && (
+          {hasScopeChoice && (
             <ChipSelector
               options={scopes.map((option) => ({ value: option.provinceCode, label: option.name }))}
               value={scope.provinceCode}

@@ -7,6 +7,6 @@ export const share = {
   light: "Light",
   dark: "Dark",
   shareImage: "Share image",
-  rendering: "Preparing the image…",
+  rendering: "Preparing…",
   failed: "The image couldn’t be shared. Try again.",
 };

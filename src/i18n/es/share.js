@@ -7,6 +7,6 @@ export const share = {
   light: "Claro",
   dark: "Oscuro",
   shareImage: "Compartir imagen",
-  rendering: "Preparando la imagen…",
+  rendering: "Preparando…",
   failed: "No se ha podido compartir la imagen. Vuelve a intentarlo.",
 };
