@@ -67,6 +67,15 @@ test("the summary does not count Ceuta as a province", async () => {
   expect(screen.getByText("1 province started")).toBeOnTheScreen();
 });
 
+test.each([1, 2])("at a font scale of %d a province's row shows its name, count and percentage", async (fontScale) => {
+  await renderStats({ window: { fontScale } });
+
+  const row = within(screen.getByRole("button", { name: /^Toledo, 1 of 204/ }));
+  expect(row.getByText("Toledo")).toBeOnTheScreen();
+  expect(row.getByText("1 / 204")).toBeOnTheScreen();
+  expect(row.getByText("0.5%")).toBeOnTheScreen();
+});
+
 test("on an iPad, Stats also lists the latest visits", async () => {
   await renderStats({ window: TABLET_WINDOW });
 
@@ -83,7 +92,7 @@ describe("the province list", () => {
   test("sorts by name", async () => {
     const { user } = await renderStats();
 
-    await user.press(screen.getByRole("button", { name: "By name" }));
+    await user.press(screen.getByRole("button", { name: "Name" }));
 
     expect(getProvinceNames()).toContain("Albacete");
     expect(getProvinceNames()).not.toContain("Toledo");
@@ -92,7 +101,7 @@ describe("the province list", () => {
   test("shows the total of each community", async () => {
     const { user } = await renderStats({ storedState: { visits: [buildVisit({ municipalityCode: "41091" })] } });
 
-    await user.press(screen.getByRole("button", { name: "By community" }));
+    await user.press(screen.getByRole("button", { name: "Community" }));
 
     expect(screen.getByRole("heading", { name: /^Andalucía, 1 of 78\d visited, 0\.1%/ })).toBeOnTheScreen();
   });
@@ -124,7 +133,7 @@ describe("the chart", () => {
 
     await tapChartStart();
 
-    expect(within(getChart()).getByText("February 2024")).toBeOnTheScreen();
+    expect(within(getChart()).getByText("by February 2024")).toBeOnTheScreen();
   });
 
   test.each([

@@ -6,12 +6,12 @@ import { AppText } from "../../../components/AppText";
 import { CardListItem } from "../../../components/CardListItem";
 import { ChipSelector } from "../../../components/ChipSelector";
 import { MessageState } from "../../../components/MessageState";
-import { SegmentedControl } from "../../../components/SegmentedControl";
 import { spacing } from "../../../components/theme";
 import { useDataset } from "../../context/ServicesContext";
 import { useDatasetSelector } from "../../context/useDatasetSelector";
 import { useFormatters } from "../../i18n/useFormatters";
 import { selectProvinceProgress, selectVisitedCodes } from "../../redux/progressSelectors";
+import { ListOptionSelector } from "./ListOptionSelector";
 import { OverviewList } from "./OverviewList";
 import { ProvinceMunicipalityRow } from "./province/ProvinceMunicipalityRow";
 import { ProvinceMapCard } from "./province/ProvinceMapCard";
@@ -107,7 +107,7 @@ export function ProvinceScreen({ navigation, route }) {
       }
       controls={
         <>
-          <SegmentedControl options={tabOptions} value={tab} onChange={selectTab} />
+          <ListOptionSelector options={tabOptions} value={tab} onChange={selectTab} />
           {tab === "toVisit" && municipalities.length > 0 && (
             <MarkOptions dateChoice={dateChoice} onChange={setDateChoice} />
           )}

@@ -1,14 +1,13 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { CardListItem } from "../../../components/CardListItem";
-import { ChipSelector } from "../../../components/ChipSelector";
-import { SegmentedControl } from "../../../components/SegmentedControl";
 import { spacing } from "../../../components/theme";
 import { useDataset } from "../../context/ServicesContext";
 import { useDatasetSelector } from "../../context/useDatasetSelector";
 import { selectProvinceProgress } from "../../redux/progressSelectors";
 import { ChartCard } from "./chart/ChartCard";
+import { ListOptionSelector } from "./ListOptionSelector";
 import { buildProgressRows } from "./overview/buildProgressRows";
 import { CommunityRow, ProvinceRow } from "./overview/ProgressRows";
 import { SummaryCard } from "./overview/SummaryCard";
@@ -18,18 +17,6 @@ import { useOverviewLayout } from "./useOverviewLayout";
 import { useShareButton } from "./useShareButton";
 
 const ORDERS = ["percentage", "name", "community"];
-const MIN_SEGMENTED_WIDTH = 320;
-
-/** With large text, three segments would break their words, so the options become chips. */
-function OrderControl({ order, onChange }) {
-  const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const options = ORDERS.map((value) => ({ value, label: t(`stats.order.${value}`) }));
-  if (width < MIN_SEGMENTED_WIDTH * fontScale) {
-    return <ChipSelector isWrapped options={options} value={order} onChange={onChange} />;
-  }
-  return <SegmentedControl options={options} value={order} onChange={onChange} />;
-}
 
 function renderRow({ item: { type, progress, isFirst, isLast } }) {
   return (
@@ -42,6 +29,7 @@ function renderRow({ item: { type, progress, isFirst, isLast } }) {
 }
 
 export function StatsScreen() {
+  const { t } = useTranslation();
   const dataset = useDataset();
   const { hasTwoPanes, overviewWidth } = useOverviewLayout();
   const provinceProgress = useDatasetSelector(selectProvinceProgress);
@@ -50,6 +38,7 @@ export function StatsScreen() {
     () => buildProgressRows(provinceProgress, dataset.getCommunities(), order),
     [provinceProgress, dataset, order],
   );
+  const orderOptions = ORDERS.map((value) => ({ value, label: t(`stats.order.${value}`) }));
   useShareButton();
 
   return (
@@ -61,7 +50,7 @@ export function StatsScreen() {
           {hasTwoPanes && <LatestVisitsCard />}
         </>
       }
-      controls={<OrderControl order={order} onChange={setOrder} />}
+      controls={<ListOptionSelector options={orderOptions} value={order} onChange={setOrder} />}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

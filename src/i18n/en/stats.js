@@ -6,13 +6,14 @@ export const stats = {
   provincesStarted_other: "{{count, integer}} provinces started",
   provincesComplete_one: "{{count, integer}}\u00a0complete",
   provincesComplete_other: "{{count, integer}}\u00a0complete",
+  provinceSummary: "{{startedText}} · {{completeText}}",
   noProvincesStarted: "No provinces started yet",
   areaCoverage: "of Spain’s area",
   populationCoverage: "of its population",
   order: {
-    percentage: "By percentage",
-    name: "By name",
-    community: "By community",
+    percentage: "Percentage",
+    name: "Name",
+    community: "Community",
   },
   empty: {
     title: "No visits yet",
@@ -22,6 +23,7 @@ export const stats = {
   },
   chart: {
     title: "Progress by month",
+    byMonth: "by {{month}}",
     added_one: "+{{count, integer}} new",
     added_other: "+{{count, integer}} new",
     pointLabel: "{{month}}: {{cumulativeCount, integer}} in total, {{addedCount, integer}} new",
@@ -33,7 +35,7 @@ export const stats = {
   province: {
     toVisitTab: "To visit · {{count, integer}}",
     visitedTab: "Visited · {{count, integer}}",
-    markHint: "Long-press a row to mark it. Visit date:",
+    markHint: "Long-press a row to mark it with this date:",
     today: "Today",
     mark: "Mark as visited",
     marked: "{{name}} marked as visited",

@@ -6,7 +6,8 @@ export const stats = {
   provincesStarted_other: "{{count, integer}} provincias empezadas",
   provincesComplete_one: "{{count, integer}}\u00a0completa",
   provincesComplete_other: "{{count, integer}}\u00a0completas",
-  noProvincesStarted: "Aún no has empezado ninguna provincia",
+  provinceSummary: "{{startedText}}, {{completeText}}",
+  noProvincesStarted: "Ninguna provincia empezada",
   areaCoverage: "de la superficie",
   populationCoverage: "de la población",
   order: {
@@ -18,10 +19,11 @@ export const stats = {
     title: "Aún no hay visitas",
     chartMessage: "Mantén pulsado un municipio en el mapa o deja que tus fotos encuentren los que ya conoces.",
     timelineMessage: "Cada municipio que marques aparecerá aquí por fecha, con su foto y tu nota.",
-    scanPhotos: "Buscar visitas en mis fotos",
+    scanPhotos: "Buscar en mis fotos",
   },
   chart: {
     title: "Progreso por meses",
+    byMonth: "hasta {{month}}",
     added_one: "+{{count, integer}} nuevo",
     added_other: "+{{count, integer}} nuevos",
     pointLabel: "{{month}}: {{cumulativeCount, integer}} en total, {{addedCount, integer}} ese mes",
@@ -43,7 +45,7 @@ export const stats = {
     completeMessage: "Has completado {{name}}.",
     shareMap: "Compartir este mapa",
     noVisitsTitle: "Aún no hay visitas aquí",
-    noVisitsMessage: "Mantén pulsada una fila de «Por visitar» para marcarla.",
+    noVisitsMessage: "Mantén pulsada una fila de «Por\u00a0visitar» para marcarla.",
   },
   timeline: {
     latestVisits: "Últimas visitas",

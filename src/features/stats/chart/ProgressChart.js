@@ -30,7 +30,7 @@ function MonthSummary({ point }) {
         {formatInteger(point.cumulativeCount)}
       </AppText>
       <AppText variant="caption" color="textMuted">
-        {formatMonth(point.month)}
+        {t("stats.chart.byMonth", { month: formatMonth(point.month) })}
       </AppText>
       {point.addedCount > 0 && (
         <AppText variant="caption" weight="700" color="primary">

@@ -10,31 +10,50 @@ import { useFormatters } from "../../../i18n/useFormatters";
 import { useProgressText } from "../useProgressText";
 
 const COUNT_WIDTH = 68;
+// In a window narrower than this times the font scale, the name and the bar each have their own line.
+const MIN_TWO_LINE_WIDTH = 330;
 
 function ProgressDetails({ name, nameVariant, colorHex, progress }) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { visitedText, totalText, percentageText } = useProgressText(progress);
+
+  const title = (
+    <View style={styles.title}>
+      <AppText variant={nameVariant} style={styles.name}>
+        {name}
+      </AppText>
+      {progress.isComplete && <AppIcon name="check-decagram" color="warning" size={18} scalesWithText />}
+    </View>
+  );
+  const percentage = (
+    <AppText weight="700" isTabular>
+      {percentageText}
+    </AppText>
+  );
+  const count = <AppText variant="caption" color="textMuted" isTabular>{`${visitedText} / ${totalText}`}</AppText>;
+  const bar = <ProgressBar fraction={progress.visitedCount / progress.totalCount} colorHex={colorHex} />;
+
+  if (width < MIN_TWO_LINE_WIDTH * fontScale) {
+    return (
+      <View style={styles.details}>
+        {title}
+        <View style={[styles.line, styles.figures]}>
+          {count}
+          {percentage}
+        </View>
+        {bar}
+      </View>
+    );
+  }
   return (
     <View style={styles.details}>
       <View style={styles.line}>
-        <AppText variant={nameVariant} style={styles.name}>
-          {name}
-        </AppText>
-        {progress.isComplete && <AppIcon name="check-decagram" color="warning" size={18} />}
-        <AppText weight="700" isTabular style={styles.figure}>
-          {percentageText}
-        </AppText>
+        {title}
+        {percentage}
       </View>
       <View style={styles.line}>
-        <ProgressBar fraction={progress.visitedCount / progress.totalCount} colorHex={colorHex} style={styles.bar} />
-        <AppText
-          variant="caption"
-          color="textMuted"
-          isTabular
-          style={[styles.figure, { minWidth: COUNT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
-        >
-          {`${visitedText} / ${totalText}`}
-        </AppText>
+        <View style={styles.bar}>{bar}</View>
+        <View style={[styles.count, { minWidth: COUNT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}>{count}</View>
       </View>
     </View>
   );
@@ -79,8 +98,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   details: { flex: 1 },
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.xs },
-  name: { maxWidth: "100%" },
+  line: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", columnGap: spacing.xs },
+  figures: { flexWrap: "wrap", marginBottom: spacing.xs },
+  title: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  name: { flexShrink: 1 },
   bar: { flex: 1 },
-  figure: { marginLeft: "auto", textAlign: "right" },
+  count: { alignItems: "flex-end" },
 });

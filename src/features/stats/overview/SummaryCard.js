@@ -25,7 +25,8 @@ function useProvinceSummary() {
 
   const startedText = t("stats.provincesStarted", { count: startedCount });
   if (completeCount === 0) return startedText;
-  return `${startedText} · ${t("stats.provincesComplete", { count: completeCount })}`;
+  const completeText = t("stats.provincesComplete", { count: completeCount });
+  return t("stats.provinceSummary", { startedText, completeText });
 }
 
 function CoverageFigure({ percentage, label }) {
@@ -65,7 +66,9 @@ export function SummaryCard() {
           </AppText>
           <AppText variant="numeral">
             {visitedText}
-            <AppText variant="headline" weight="500" color="textMuted">{` / ${totalText}`}</AppText>
+            <AppText variant="numeral" weight="500" color="textMuted" style={styles.totalCount}>
+              {` /\u00a0${totalText}`}
+            </AppText>
           </AppText>
           <AppText variant="caption" color="textMuted">
             {provinceSummary}
@@ -82,8 +85,9 @@ export function SummaryCard() {
 }
 
 const styles = StyleSheet.create({
-  total: { flexDirection: "row", alignItems: "center", gap: spacing.lg, padding: spacing.lg },
+  total: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.lg },
   counts: { flex: 1 },
+  totalCount: { fontSize: 15, letterSpacing: -0.2, fontVariant: ["proportional-nums"] },
   coverage: { flexDirection: "row", gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   figure: { flex: 1 },
 });

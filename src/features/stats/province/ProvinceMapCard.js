@@ -26,10 +26,13 @@ export function ProvinceMapCard({ progress, width, mapHeight }) {
           {visitedText}
           <AppText variant="label" weight="500" color="textMuted">{` / ${totalText}`}</AppText>
         </AppText>
-        {isComplete && <Badge tone="warning" icon="check-decagram" label={t("stats.complete")} />}
-        <AppText variant="label" weight="700" isTabular style={styles.percentage}>
-          {percentageText}
-        </AppText>
+        {isComplete ? (
+          <Badge tone="warning" icon="check-decagram" label={t("stats.complete")} />
+        ) : (
+          <AppText variant="label" weight="700" isTabular>
+            {percentageText}
+          </AppText>
+        )}
       </View>
       <ProgressBar fraction={visitedCount / totalCount} colorHex={province.colorHex} />
     </MapCard>
@@ -37,6 +40,12 @@ export function ProvinceMapCard({ progress, width, mapHeight }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm, marginBottom: spacing.sm },
-  percentage: { marginLeft: "auto" },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
 });

@@ -10,7 +10,7 @@ import { useVisitPhotoSource } from "../../../context/useVisitPhotoSource";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { getVisiblePhotos } from "../../../visits/visitRecord";
 
-const ARTWORK_SIZE = 56;
+const ARTWORK_SIZE = 48;
 
 function VisitPhoto({ municipalityCode, photo }) {
   const { uri } = useVisitPhotoSource(municipalityCode, photo);
@@ -53,6 +53,6 @@ export const VisitRow = memo(function VisitRow({ visit }) {
 });
 
 const styles = StyleSheet.create({
-  artwork: { width: ARTWORK_SIZE, alignItems: "center" },
+  artwork: { width: ARTWORK_SIZE, height: ARTWORK_SIZE, alignItems: "center", justifyContent: "center" },
   note: { marginTop: 2 },
 });
