@@ -1,6 +1,15 @@
 import { AppState, Linking } from "react-native";
 import { createLocalStorage } from "./browser/createLocalStorage";
+import { createPersistentMap } from "./browser/createPersistentMap";
 import { createStandInServices } from "./createStandInServices";
+import { createFakePhotoFiles } from "./standIns/createFakePhotoFiles";
+
+function createBrowserServices() {
+  return {
+    storage: createLocalStorage(globalThis.localStorage),
+    photoFiles: createFakePhotoFiles({ urisByPath: createPersistentMap("lindes-photo-copies") }),
+  };
+}
 
 /** Stand-ins for using the app by hand: real time, links that open, and in a browser, data that survives a reload. */
 export function createInteractiveServices(language) {
@@ -10,6 +19,6 @@ export function createInteractiveServices(language) {
     ...services,
     clock: { getNow: () => new Date() },
     links: { ...services.links, openUrl: (url) => Linking.openURL(url) },
-    storage: globalThis.localStorage ? createLocalStorage(globalThis.localStorage) : services.storage,
+    ...(globalThis.localStorage && createBrowserServices()),
   };
 }

@@ -7,9 +7,10 @@ const getCopyPath = (photoId) => `photos/${photoId}.jpg`;
  *
  * - `missingPaths`: thumbPaths that have no file.
  * - `unreadableUris`: source URIs for which saveCopy rejects.
+ * - `urisByPath`: the Map that holds the copies.
  */
-export function createFakePhotoFiles({ missingPaths = [], unreadableUris = [] } = {}) {
-  const urisByPath = new Map(missingPaths.map((thumbPath) => [thumbPath, null]));
+export function createFakePhotoFiles({ missingPaths = [], unreadableUris = [], urisByPath = new Map() } = {}) {
+  missingPaths.forEach((thumbPath) => urisByPath.set(thumbPath, null));
   let hasStoredCopies = true;
 
   const photoFiles = {
